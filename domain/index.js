@@ -1,0 +1,15 @@
+export * from './accounts.js';
+export * from './colors.js';
+export * from './conversion.js';
+export * from './dates.js';
+export * from './failures.js';
+export * from './fieldTypes/index.js';
+export { findChoice, getChoiceLabelKey } from './fieldTypes/list.js';
+export * from './guards.js';
+export * from './items.js';
+export * from './limits.js';
+export * from './numbers.js';
+export * from './records.js';
+export * from './roles.js';
+export * from './text.js';
+export * from './values.js';

@@ -1,0 +1,13 @@
+export const roles = Object.freeze(['owner', 'editor', 'viewer']);
+
+export function canWriteRows(role) {
+  return role === 'owner' || role === 'editor';
+}
+
+export function canChangeStructure(role) {
+  return role === 'owner';
+}
+
+export function canManageMembers(role) {
+  return role === 'owner';
+}
