@@ -1,0 +1,13 @@
+/** Follows the browser's online state, which the Offline switch of its developer tools changes. */
+export const network = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState);
+    window.addEventListener('offline', reportState);
+    reportState();
+    return () => {
+      window.removeEventListener('online', reportState);
+      window.removeEventListener('offline', reportState);
+    };
+  },
+};

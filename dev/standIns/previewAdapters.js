@@ -1,0 +1,29 @@
+import { appState } from '../../src/adapters/appState.js';
+import { clipboard } from '../../src/adapters/clipboard.js';
+import { clock } from '../../src/adapters/clock.js';
+import { createId } from '../../src/adapters/createId.js';
+import { defaultServerUrl } from '../../src/adapters/defaultServerUrl.js';
+import { device } from '../../src/adapters/device.js';
+import { keyValueStorage } from '../../src/adapters/keyValueStorage.js';
+import { locale } from '../../src/adapters/locale.js';
+import { sqlite } from '../../src/adapters/sqlite.js';
+import { network } from './network.js';
+import { secureStorage } from './secureStorage.js';
+import { silentHaptics } from './silentHaptics.js';
+
+/** The real adapters whose libraries work in a browser, and stand-ins for the others. */
+export const previewAdapters = {
+  appState,
+  clipboard,
+  clock,
+  createId,
+  // The browser tests set this key to give each device its own server address.
+  defaultServerUrl: localStorage.getItem('preview.serverUrl') ?? defaultServerUrl,
+  device,
+  haptics: silentHaptics,
+  keyValueStorage,
+  locale,
+  network,
+  secureStorage,
+  sqlite,
+};

@@ -1,0 +1,6 @@
+export const silentHaptics = {
+  playLift() {},
+  playDrop() {},
+  playSuccess() {},
+  playError() {},
+};

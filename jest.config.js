@@ -1,0 +1,62 @@
+const headlessTests = [
+  '<rootDir>/domain/**/*.test.js',
+  '<rootDir>/src/{database,sync,store,api,data}/**/*.test.js',
+  '<rootDir>/dev/**/*.test.js',
+  '<rootDir>/e2e/{sync,support}/**/*.test.js',
+];
+const platformTests = ['<rootDir>/src/adapters/**/*.test.js', '<rootDir>/e2e/native/**/*.test.js'];
+const componentTests = ['<rootDir>/src/{theme,components,screens}/**/*.test.js'];
+
+// Packages that publish untranspiled source or only ES modules for React Native.
+const transpiledPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+const sharedSettings = {
+  roots: ['app', 'src', 'domain', 'dev', 'e2e'].map((directory) => `<rootDir>/${directory}`),
+};
+
+function createNativeProject(platform, testMatch) {
+  return {
+    ...sharedSettings,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    resolver: '<rootDir>/e2e/native/support/resolver.cjs',
+    setupFiles: ['<rootDir>/e2e/native/support/mockNativeModules.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${transpiledPackages.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedSettings,
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: headlessTests,
+      transform: {
+        '\\.js$': [
+          'babel-jest',
+          { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+        ],
+      },
+    },
+    createNativeProject('ios', [...platformTests, ...componentTests]),
+    createNativeProject('android', platformTests),
+  ],
+};
