@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Takes over Android's back button while `isEnabled`. The handler enabled last is called first. */
+export function useBackHandler(isEnabled, onBack) {
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
