@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -90,7 +90,8 @@ export function Overlay({ visible, onDismiss, children, ...layerProps }) {
   const presentedChildren = usePresentedChildren(visible, children);
   useBackHandler(visible, onDismiss);
   useModalRegistration(visible);
-  useEffect(() => {
+  // This runs before the Portal mounts its children, so an input with autoFocus keeps its keyboard.
+  useLayoutEffect(() => {
     if (visible) Keyboard.dismiss();
   }, [visible]);
 

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Takes over Android's back button while `isEnabled`. The handler enabled last is called first. */
 export function useBackHandler(isEnabled, onBack) {
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
