@@ -31,6 +31,9 @@ function createNativeProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    testPathIgnorePatterns: [
+      platform === 'ios' ? '\\.android\\.test\\.js$' : '\\.ios\\.test\\.js$',
+    ],
     resolver: '<rootDir>/e2e/native/support/resolver.cjs',
     setupFiles: ['<rootDir>/e2e/native/support/mockNativeModules.js'],
     transformIgnorePatterns: [

@@ -7,6 +7,7 @@ import { device } from '../../src/adapters/device.js';
 import { keyValueStorage } from '../../src/adapters/keyValueStorage.js';
 import { locale } from '../../src/adapters/locale.js';
 import { sqlite } from '../../src/adapters/sqlite.js';
+import { DatePicker } from './DatePicker.js';
 import { network } from './network.js';
 import { secureStorage } from './secureStorage.js';
 import { silentHaptics } from './silentHaptics.js';
@@ -17,6 +18,7 @@ export const previewAdapters = {
   clipboard,
   clock,
   createId,
+  DatePicker,
   // The browser tests set this key to give each device its own server address.
   defaultServerUrl: localStorage.getItem('preview.serverUrl') ?? defaultServerUrl,
   device,

@@ -2,6 +2,7 @@ import { appState } from './appState.js';
 import { clipboard } from './clipboard.js';
 import { clock } from './clock.js';
 import { createId } from './createId.js';
+import { DatePicker } from './DatePicker.js';
 import { defaultServerUrl } from './defaultServerUrl.js';
 import { device } from './device.js';
 import { haptics } from './haptics.js';
@@ -17,6 +18,7 @@ export const nativeAdapters = {
   clipboard,
   clock,
   createId,
+  DatePicker,
   defaultServerUrl,
   device,
   haptics,

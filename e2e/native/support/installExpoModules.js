@@ -1,0 +1,59 @@
+import { randomFillSync } from 'node:crypto';
+
+import appConfig from '../../../app.json';
+import { createSqliteModule } from './createSqliteModule.js';
+import { nativeDevice } from './nativeDevice.js';
+
+function createSecureStoreModule() {
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
+    getValueWithKeyAsync: async (key) => nativeDevice.secureItems.get(key)?.value ?? null,
+    async setValueWithKeyAsync(value, key, options) {
+      nativeDevice.secureItems.set(key, { value, options });
+    },
+    async deleteValueWithKeyAsync(key) {
+      nativeDevice.secureItems.delete(key);
+    },
+  };
+}
+
+function createExpoModules() {
+  return {
+    ExpoClipboard: {
+      getStringAsync: async () => nativeDevice.clipboardText,
+      async setStringAsync(text) {
+        nativeDevice.clipboardText = text;
+        return true;
+      },
+    },
+    ExpoCrypto: { getRandomValues: randomFillSync },
+    ExpoDevice: { modelName: 'Test tablet' },
+    ExpoHaptics: {
+      impactAsync: async (style) => void nativeDevice.hapticEvents.push(style),
+      notificationAsync: async (type) => void nativeDevice.hapticEvents.push(type),
+    },
+    ExpoLinking: { getLinkingURL: () => nativeDevice.launchUrl },
+    ExpoLocalization: {
+      getLocales: () => [nativeDevice.locale],
+      getCalendars: () => [nativeDevice.calendar],
+    },
+    ExponentConstants: { manifest: appConfig.expo, executionEnvironment: 'bare' },
+    ExpoSecureStore: createSecureStoreModule(),
+    ExpoSQLite: createSqliteModule(),
+  };
+}
+
+/** Replaces jest-expo's empty mocks of these modules with ones backed by `nativeDevice`. */
+export function installExpoModules() {
+  const core = jest.requireMock('expo-modules-core');
+  const modules = Object.fromEntries(
+    Object.entries(createExpoModules()).map(([name, members]) => [
+      name,
+      Object.assign(new core.NativeModule(), members),
+    ]),
+  );
+  for (const loaderName of ['requireNativeModule', 'requireOptionalNativeModule']) {
+    const loadDefaultMock = core[loaderName];
+    core[loaderName] = (name) => modules[name] ?? loadDefaultMock(name);
+  }
+}

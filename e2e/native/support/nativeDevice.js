@@ -1,0 +1,38 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+function createInitialState() {
+  return {
+    clipboardText: '',
+    databaseDirectory: null,
+    hapticEvents: [],
+    isConnected: true,
+    launchUrl: null,
+    locale: { languageTag: 'en-US', decimalSeparator: '.' },
+    calendar: { timeZone: 'UTC', uses24hourClock: false },
+    secureItems: new Map(),
+    sqliteConnections: new Map(),
+  };
+}
+
+/** The state behind the mocked native modules. Tests read it and assign to it. */
+export const nativeDevice = createInitialState();
+
+export function getDatabaseDirectory() {
+  nativeDevice.databaseDirectory ??= mkdtempSync(path.join(tmpdir(), 'fieldstone-device-'));
+  return nativeDevice.databaseDirectory;
+}
+
+/** Closes every database and rolls back open transactions, as a killed process does. */
+export function closeDatabases() {
+  for (const connection of nativeDevice.sqliteConnections.values()) connection.close();
+  nativeDevice.sqliteConnections.clear();
+}
+
+/** Returns the device to the state of a new installation. */
+export function resetNativeDevice() {
+  closeDatabases();
+  if (nativeDevice.databaseDirectory) rmSync(nativeDevice.databaseDirectory, { recursive: true });
+  Object.assign(nativeDevice, createInitialState());
+}

@@ -1,0 +1,26 @@
+import { nativeDevice } from '../../e2e/native/support/nativeDevice.js';
+import { locale } from './locale.js';
+
+test('reports the preferred locale and calendar', () => {
+  nativeDevice.locale = { languageTag: 'de-DE', decimalSeparator: ',' };
+  nativeDevice.calendar = { timeZone: 'Europe/Berlin', uses24hourClock: false };
+
+  expect(locale.getLocale()).toEqual({
+    languageTag: 'de-DE',
+    decimalSeparator: ',',
+    timeZone: 'Europe/Berlin',
+    uses24HourClock: false,
+  });
+});
+
+test('substitutes defaults for the properties that the system reports as null', () => {
+  nativeDevice.locale = { languageTag: 'en-GB', decimalSeparator: null };
+  nativeDevice.calendar = { timeZone: null, uses24hourClock: null };
+
+  expect(locale.getLocale()).toEqual({
+    languageTag: 'en-GB',
+    decimalSeparator: '.',
+    timeZone: 'UTC',
+    uses24HourClock: true,
+  });
+});
