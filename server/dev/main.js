@@ -1,0 +1,80 @@
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
+import { fileURLToPath } from 'node:url';
+import { createServer } from '../src/createServer.js';
+import { createLogger } from '../src/logger.js';
+import { stopOnSignal } from '../src/stopOnSignal.js';
+import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases.js';
+import { createDevDependencies, raisedRateLimits } from './devDependencies.js';
+import { testLogins } from './seed/people.js';
+import { seedDemoData } from './seed/seedDemoData.js';
+import { startMailSink } from './startMailSink.js';
+
+/** Returns this computer's address on the local network, which a phone can reach. */
+function findLanAddress() {
+  const addresses = Object.values(networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+  // Container bridges and VPNs mostly use other ranges than a home or office network.
+  return addresses.find((address) => address.startsWith('192.168.')) ?? addresses[0] ?? 'localhost';
+}
+
+function printMail({ to, code, subject }) {
+  console.log(code ? `Sign-in code for ${to}: ${code}` : `Mail to ${to}: ${subject}`);
+}
+
+function printAddresses({ config, inboxUrl }) {
+  const loginLines = testLogins.map(
+    ({ email, description }) => `  ${email.padEnd(34)}${description}`,
+  );
+  const lines = [
+    'Fieldstone server is ready',
+    `  API         http://localhost:${config.port}`,
+    `  On a phone  ${config.publicUrl}`,
+    `  Mail inbox  ${inboxUrl}`,
+    '',
+    'Test logins (the code appears here and in the mail inbox)',
+    ...loginLines,
+  ];
+  console.log(`\n${lines.join('\n')}\n`);
+}
+
+async function startDevServer() {
+  const databaseUrl = getDevDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+
+  const port = process.env.PORT || '4000';
+  const inboxPort = Number(process.env.INBOX_PORT || 4001);
+  const mailSink = await startMailSink({ inboxPort, testLogins, onMessage: printMail });
+  const { config, mailer } = createDevDependencies({
+    PUBLIC_URL: `http://${findLanAddress()}:${port}`,
+    SMTP_URL: mailSink.smtpUrl,
+    ATTACHMENT_DIRECTORY: fileURLToPath(new URL('../.data/attachments', import.meta.url)),
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    PORT: port,
+  });
+
+  const logger = createLogger(config.logLevel);
+  const server = await createServer({ config, mailer, logger, rateLimits: raisedRateLimits });
+  await seedDemoData(server.context);
+  await once(server.httpServer.listen(config.port), 'listening');
+
+  stopOnSignal(async () => {
+    await server.close();
+    await mailSink.stop();
+  });
+  printAddresses({ config, inboxUrl: mailSink.inboxUrl });
+}
+
+try {
+  await startDevServer();
+} catch (error) {
+  const isPortInUse = error.code === 'EADDRINUSE';
+  console.error(
+    isPortInUse ? `Port ${error.port} is in use. Set PORT or INBOX_PORT.` : error.message,
+  );
+  process.exit(1);
+}

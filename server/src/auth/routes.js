@@ -1,0 +1,27 @@
+import { Router } from 'express';
+import { requestCode, verifyCode } from './service.js';
+import { signOut } from './sessions.js';
+
+export function createSignInRoutes(context) {
+  const router = Router();
+
+  router.post('/auth/code', async (request, response) => {
+    await requestCode(context, { email: request.body.email, ipAddress: request.ip });
+    response.json({});
+  });
+
+  router.post('/auth/verify', async (request, response) => {
+    const { email, code, device } = request.body;
+    const result = await verifyCode(context, { email, code, device, ipAddress: request.ip });
+    response.json({ ...result, serverTime: new Date().toISOString() });
+  });
+
+  return router;
+}
+
+export function createSessionRoutes(context) {
+  return Router().post('/auth/sign-out', async (request, response) => {
+    await signOut(context, request.session);
+    response.status(204).end();
+  });
+}

@@ -1,0 +1,41 @@
+/** Every error that the API can answer with: code → [HTTP status, text for the user]. */
+const catalogue = {
+  invalid_request: [400, 'The server could not understand this request.'],
+  invalid_code: [400, 'That code is wrong or has expired. Check it, or request a new one.'],
+  unauthenticated: [401, 'Sign in to continue.'],
+  session_expired: [401, 'Your session has expired. Sign in again to continue.'],
+  session_revoked: [401, 'This device was signed out. Sign in again to continue.'],
+  account_deactivated: [401, 'Your account was deactivated. Contact your administrator.'],
+  forbidden: [403, 'You do not have permission to do this.'],
+  not_found: [404, 'This no longer exists, or you do not have access to it.'],
+  method_not_allowed: [405, 'The server does not support this request.'],
+  already_member: [409, 'This person is already a member or has been invited.'],
+  last_owner: [409, 'A workspace needs an owner. Make someone else an owner first.'],
+  cursor_expired: [409, 'This workspace has to be downloaded again.'],
+  payload_too_large: [413, 'This is too large to send.'],
+  unsupported_media_type: [415, 'The server does not accept this format.'],
+  rate_limited: [429, 'Too many attempts. Try again later.'],
+  internal_error: [500, 'Something went wrong on the server. Try again.'],
+  mail_unavailable: [503, 'We could not send the e-mail. Try again in a moment.'],
+  database_unavailable: [503, 'The server is not available right now. Try again in a moment.'],
+};
+
+export class ApiError extends Error {
+  /**
+   * @param {keyof catalogue} code
+   * @param {object} [options]
+   * @param {string} [options.message] Replaces the catalogue's text for the user.
+   * @param {string} [options.detail] Technical explanation for the author of the client.
+   * @param {number} [options.retryAfterSeconds]
+   * @param {Error} [options.cause]
+   */
+  constructor(code, { message, detail, retryAfterSeconds, cause } = {}) {
+    const [status, defaultMessage] = catalogue[code];
+    super(message ?? defaultMessage, { cause });
+    this.name = 'ApiError';
+    this.code = code;
+    this.status = status;
+    this.detail = detail;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}

@@ -1,0 +1,64 @@
+import { constants as zlibConstants } from 'node:zlib';
+import { fileURLToPath } from 'node:url';
+import { limits } from '@fieldstone/domain';
+import compression from 'compression';
+import cors from 'cors';
+import express from 'express';
+import OpenApiValidator from 'express-openapi-validator';
+import helmet from 'helmet';
+import { createSessionGuard } from '../auth/sessionGuard.js';
+import { createSessionRoutes, createSignInRoutes } from '../auth/routes.js';
+import { createJoinRoutes, createMemberRoutes } from '../members/routes.js';
+import { createSyncRoutes } from '../sync/routes.js';
+import { createUserRoutes } from '../users/routes.js';
+import { createWorkspaceRoutes } from '../workspaces/routes.js';
+import { handleError } from './handleError.js';
+import { createHealthRoutes } from './healthRoutes.js';
+import { createRequestLogger } from './requestLogger.js';
+
+export const apiSpecPath = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
+
+function disableCaching(request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp(context, { validateResponses }) {
+  const requireSession = createSessionGuard(context);
+  const app = express();
+  app.set('trust proxy', context.config.trustedProxyCount);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(context.logger));
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  // Any origin may call: requests carry a bearer token and never a cookie.
+  app.use(cors({ exposedHeaders: ['Retry-After', 'X-Request-Id'], maxAge: 7200 }));
+  app.use(disableCaching);
+  app.use(
+    compression({
+      level: zlibConstants.Z_BEST_SPEED,
+      brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 2 } },
+    }),
+  );
+
+  // A large body is read only after authentication. The limit applies after decompression.
+  app.use('/sync/push', requireSession, express.json({ limit: limits.pushBytes }));
+  app.use(express.json());
+  app.use(
+    OpenApiValidator.middleware({ apiSpec: apiSpecPath, validateResponses, fileUploader: false }),
+  );
+
+  app.use(createHealthRoutes(context));
+  app.use(createSignInRoutes(context));
+  app.use(createJoinRoutes(context));
+
+  app.use(requireSession);
+  app.use(createSessionRoutes(context));
+  app.use(createUserRoutes(context));
+  app.use(createWorkspaceRoutes(context));
+  app.use(createMemberRoutes(context));
+  app.use(createSyncRoutes(context));
+
+  app.use(handleError);
+  return app;
+}

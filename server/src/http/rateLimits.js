@@ -1,0 +1,60 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../errors.js';
+
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+
+/** `points` requests per `duration` seconds. An office shares one IP address, so those are high. */
+export const defaultRateLimits = {
+  codeRequestsPerEmail: { points: 5, duration: 15 * MINUTE },
+  codeRequestsPerIp: { points: 300, duration: 15 * MINUTE },
+  failedCodeAttemptsPerEmail: { points: 15, duration: 24 * HOUR },
+  codeAttemptsPerIp: { points: 1000, duration: 15 * MINUTE },
+  invitationsPerUser: { points: 500, duration: HOUR },
+};
+
+function describeDelay(seconds) {
+  const [amount, unit] = seconds > HOUR ? [seconds / HOUR, 'hour'] : [seconds / MINUTE, 'minute'];
+  return new Intl.RelativeTimeFormat('en').format(Math.ceil(amount), unit);
+}
+
+function createRateLimiter(pool, name, limit) {
+  const limiter = new RateLimiterPostgres({
+    ...limit,
+    storeClient: pool,
+    storeType: 'pool',
+    keyPrefix: name,
+    tableName: 'rate_limits',
+    tableCreated: true,
+    // The deleteExpiredRecords job does this for all limiters.
+    clearExpiredByTimeout: false,
+  });
+
+  return {
+    /** Counts one request for `key`, and throws rate_limited when it exceeds the limit. */
+    async consume(key) {
+      try {
+        await limiter.consume(key);
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        const retryAfterSeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
+        const message = `Too many attempts. Try again ${describeDelay(retryAfterSeconds)}.`;
+        throw new ApiError('rate_limited', { message, retryAfterSeconds });
+      }
+    },
+    refund: (key) => limiter.reward(key),
+  };
+}
+
+export function createRateLimiters(database, rateLimits) {
+  return Object.fromEntries(
+    Object.entries(rateLimits).map(([name, limit]) => [
+      name,
+      createRateLimiter(database.pool, name, limit),
+    ]),
+  );
+}
+
+export async function deleteExpiredRateLimits(database) {
+  await database.query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+}

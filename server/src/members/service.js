@@ -1,0 +1,124 @@
+import { canManageMembers } from '@fieldstone/domain';
+import { ApiError } from '../errors.js';
+import { enqueueJob } from '../jobs/queries.js';
+import { parseEmailAddress } from '../users/emailAddress.js';
+import { findUserByEmail, lockEmailAddress } from '../users/queries.js';
+import { requireMembership } from '../workspaces/access.js';
+import { announceAccessChange, announceWorkspaceChange } from '../workspaces/events.js';
+import { lockWorkspace, takeChangeSequence } from '../workspaces/queries.js';
+import * as queries from './queries.js';
+
+/** The role is read under the lock, so a concurrent demotion or removal is already visible. */
+async function lockAsMember(transaction, { workspaceId, session }) {
+  await lockWorkspace(transaction, workspaceId);
+  return requireMembership(transaction, { workspaceId, userId: session.user.id });
+}
+
+function requireMemberManager(workspace) {
+  if (canManageMembers(workspace.role)) return;
+  throw new ApiError('forbidden', { message: 'Only an owner can manage members.' });
+}
+
+async function requireMember(transaction, { workspaceId, membershipId }) {
+  const member = await queries.findMember(transaction, { workspaceId, membershipId });
+  if (!member) throw new ApiError('not_found', { message: 'This person is no longer a member.' });
+  return member;
+}
+
+async function requireRemainingOwner(transaction, { workspaceId, member }) {
+  if (member.role !== 'owner') return;
+  if (await queries.hasOtherActiveOwner(transaction, { workspaceId, membershipId: member.id })) {
+    return;
+  }
+  throw new ApiError('last_owner');
+}
+
+async function announceMemberChange(context, transaction, { workspaceId, member, session }) {
+  await announceWorkspaceChange(context, transaction, { workspaceId, exceptSessionId: session.id });
+  if (member.userId) announceAccessChange(context, transaction, { userIds: [member.userId] });
+}
+
+/** Adds a membership, active at once when the address has an account. Checks no permission. */
+export async function addMember(transaction, { workspaceId, email, role, invitedBy }) {
+  const user = await findUserByEmail(transaction, email);
+  const membershipId = await queries.insertMembership(transaction, {
+    workspaceId,
+    userId: user?.id,
+    email,
+    role,
+    invitedBy,
+    changeSequence: await takeChangeSequence(transaction, workspaceId),
+  });
+  if (!membershipId) throw new ApiError('already_member');
+  return queries.findMember(transaction, { workspaceId, membershipId });
+}
+
+export async function inviteMember(context, { session, workspaceId, email: input, role }) {
+  const email = parseEmailAddress(input);
+  const invitedBy = session.user.id;
+  await context.rateLimiters.invitationsPerUser.consume(invitedBy);
+
+  return context.database.runTransaction(async (transaction) => {
+    await lockEmailAddress(transaction, email);
+    requireMemberManager(await lockAsMember(transaction, { workspaceId, session }));
+    const member = await addMember(transaction, { workspaceId, email, role, invitedBy });
+    await enqueueJob(transaction, 'sendInvitationMail', { membershipId: member.id });
+    await announceMemberChange(context, transaction, { workspaceId, member, session });
+    return member;
+  });
+}
+
+export function changeMemberRole(context, { session, workspaceId, membershipId, role }) {
+  return context.database.runTransaction(async (transaction) => {
+    requireMemberManager(await lockAsMember(transaction, { workspaceId, session }));
+    const member = await requireMember(transaction, { workspaceId, membershipId });
+    if (member.role === role) return member;
+    await requireRemainingOwner(transaction, { workspaceId, member });
+
+    const changeSequence = await takeChangeSequence(transaction, workspaceId);
+    await queries.updateMembership(transaction, { membershipId, role, changeSequence });
+    await announceMemberChange(context, transaction, { workspaceId, member, session });
+    return { ...member, role };
+  });
+}
+
+export function removeMember(context, { session, workspaceId, membershipId }) {
+  return context.database.runTransaction(async (transaction) => {
+    const workspace = await lockAsMember(transaction, { workspaceId, session });
+    const isLeaving = membershipId === workspace.membershipId;
+    if (!isLeaving) requireMemberManager(workspace);
+    const member = await requireMember(transaction, { workspaceId, membershipId });
+    await requireRemainingOwner(transaction, { workspaceId, member });
+
+    const changeSequence = await takeChangeSequence(transaction, workspaceId);
+    await queries.updateMembership(transaction, {
+      membershipId,
+      status: 'removed',
+      changeSequence,
+    });
+    await announceMemberChange(context, transaction, { workspaceId, member, session });
+  });
+}
+
+export async function acceptInvitations(context, transaction, user) {
+  const invitations = await queries.listInvitations(transaction, user.email);
+  for (const { membershipId, workspaceId } of invitations) {
+    const changeSequence = await takeChangeSequence(transaction, workspaceId);
+    await queries.activateMembership(transaction, {
+      membershipId,
+      userId: user.id,
+      changeSequence,
+    });
+    await announceWorkspaceChange(context, transaction, { workspaceId });
+  }
+}
+
+/** Marks every membership of the user as changed, so that pulls carry the current name. */
+export async function publishMemberProfile(context, transaction, userId) {
+  const memberships = await queries.listUserMemberships(transaction, userId);
+  for (const { membershipId, workspaceId } of memberships) {
+    const changeSequence = await takeChangeSequence(transaction, workspaceId);
+    await queries.updateMembership(transaction, { membershipId, changeSequence });
+    await announceWorkspaceChange(context, transaction, { workspaceId });
+  }
+}

@@ -1,0 +1,81 @@
+import { fieldStore, insertHistoryEntries, rowStore, tableStore } from '../tables/queries.js';
+import { announceWorkspaceChange } from '../workspaces/events.js';
+import { findWorkspace, lockWorkspace, updateWorkspace } from '../workspaces/queries.js';
+import { RecordSet } from './RecordSet.js';
+
+/** Each entry becomes a RecordSet property of the batch. They are saved in this order. */
+const recordStores = { tables: tableStore, fields: fieldStore, rows: rowStore };
+
+/** What item handlers work on: one locked workspace, and the records that the items refer to. */
+export class Batch {
+  /** Null when the workspace does not exist. */
+  workspace = null;
+  /** Entries for value_history that are not saved yet. */
+  history = [];
+  #hasChanges = false;
+
+  constructor({ context, transaction, workspaceId, actor, lastSave }) {
+    this.context = context;
+    this.transaction = transaction;
+    this.workspaceId = workspaceId;
+    this.actor = actor;
+    /** `{saveIndex, isCreation}` of the latest save that raised a row's version. */
+    this.lastSave = lastSave;
+    for (const [name, store] of Object.entries(recordStores)) {
+      this[name] = new RecordSet(this, store);
+    }
+  }
+
+  get role() {
+    return this.workspace && (this.actor.role ?? this.workspace.role);
+  }
+
+  async loadWorkspace() {
+    const { transaction, workspaceId, actor } = this;
+    if (await lockWorkspace(transaction, workspaceId)) {
+      this.workspace = await findWorkspace(transaction, { workspaceId, userId: actor.id });
+    }
+    // Read after the lock, so that a batch that waited is not stamped before the one it waited for.
+    this.now = new Date().toISOString();
+  }
+
+  /** Loads every table of the workspace, and the records that the entries' handlers name. */
+  async loadRecords(entries) {
+    const names = Object.keys(recordStores);
+    const references = Object.fromEntries(names.map((name) => [name, new Set()]));
+    for (const { handler, item } of entries) handler.addReferences?.(references, item);
+    await this.tables.loadWorkspace();
+    for (const name of names) await this[name].load(references[name]);
+  }
+
+  takeChangeSequence() {
+    this.#hasChanges = true;
+    this.workspace.changeSequence += 1;
+    return this.workspace.changeSequence;
+  }
+
+  updateWorkspace(changes) {
+    Object.assign(this.workspace, changes, { updatedBy: this.actor.id, updatedAt: this.now });
+    this.takeChangeSequence();
+  }
+
+  /** Returns `timestamp` in UTC with milliseconds, or the server's time if that is earlier. */
+  clampTimestamp(timestamp) {
+    return new Date(Math.min(Date.parse(timestamp), Date.parse(this.now))).toISOString();
+  }
+
+  async saveRecords() {
+    for (const name of Object.keys(recordStores)) await this[name].save();
+    await insertHistoryEntries(this.transaction, this.history.splice(0));
+  }
+
+  async finish() {
+    if (!this.#hasChanges) return;
+    await this.saveRecords();
+    await updateWorkspace(this.transaction, this.workspace);
+    await announceWorkspaceChange(this.context, this.transaction, {
+      workspaceId: this.workspaceId,
+      exceptSessionId: this.actor.sessionId,
+    });
+  }
+}

@@ -1,0 +1,62 @@
+import { failures } from '@fieldstone/domain';
+import { addMember } from '../../members/service.js';
+import { lockEmailAddress } from '../../users/queries.js';
+import { announceAccessChange } from '../../workspaces/events.js';
+import { insertWorkspace, listActiveUserIds } from '../../workspaces/queries.js';
+
+const creationForbidden = {
+  code: failures.forbidden.code,
+  reason: 'Only members of an organization can create workspaces',
+};
+
+async function announceToMembers({ context, transaction, workspaceId, actor }) {
+  const userIds = await listActiveUserIds(transaction, workspaceId);
+  announceAccessChange(context, transaction, { userIds, exceptSessionId: actor.sessionId });
+}
+
+async function createWorkspace(batch, { data }) {
+  const { transaction, workspaceId } = batch;
+  const { user } = batch.actor;
+  if (!user?.canCreateWorkspaces) return creationForbidden;
+  if (batch.workspace) return failures.duplicateId;
+
+  await lockEmailAddress(transaction, user.email);
+  const isInserted = await insertWorkspace(transaction, {
+    ...data,
+    id: workspaceId,
+    organizationId: user.organization?.id,
+    createdBy: user.id,
+    createdAt: batch.now,
+  });
+  if (!isInserted) return failures.duplicateId;
+
+  await addMember(transaction, { workspaceId, email: user.email, role: 'owner' });
+  await batch.loadWorkspace();
+  await announceToMembers(batch);
+  return null;
+}
+
+function updateWorkspace(batch, { data }) {
+  batch.updateWorkspace(data);
+  return null;
+}
+
+async function setDeletedAt(batch, deletedAt) {
+  if (Boolean(batch.workspace.deletedAt) === Boolean(deletedAt)) return null;
+  batch.updateWorkspace({ deletedAt });
+  await announceToMembers(batch);
+  return null;
+}
+
+export const workspaceHandlers = {
+  'workspace.create': { createsWorkspace: true, apply: createWorkspace },
+  'workspace.update': { apply: updateWorkspace },
+  'workspace.delete': {
+    appliesToDeletedWorkspace: true,
+    apply: (batch) => setDeletedAt(batch, batch.now),
+  },
+  'workspace.restore': {
+    appliesToDeletedWorkspace: true,
+    apply: (batch) => setDeletedAt(batch, null),
+  },
+};
