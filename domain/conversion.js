@@ -81,7 +81,9 @@ export function convertValue(field, data) {
 }
 
 function convertSelection(field, choiceIds) {
-  const currentIds = [...new Set(choiceIds.map((id) => resolveChoiceId(field, id)))].filter(Boolean);
+  const currentIds = [...new Set(choiceIds.map((id) => resolveChoiceId(field, id)))].filter(
+    Boolean,
+  );
   if (currentIds.length === 0) return null;
   if (field.options.multiple) return currentIds;
   return currentIds.length === 1 ? currentIds[0] : null;
@@ -98,7 +100,8 @@ function resolveChoiceId(field, choiceId) {
 }
 
 function formatAsText(field, data, settings) {
-  if (Array.isArray(data)) return data.map((part) => formatAsText(field, part, settings)).join(', ');
+  if (Array.isArray(data))
+    return data.map((part) => formatAsText(field, part, settings)).join(', ');
   if (typeof data === 'boolean') return data ? 'Yes' : 'No';
   if (typeof data === 'number') return formatEditableNumber(data, settings.decimalSeparator);
   if (typeof data !== 'string') return '';

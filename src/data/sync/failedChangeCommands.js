@@ -1,0 +1,87 @@
+import { convertValue, findChoice, getChoiceLabelKey } from '@fieldstone/domain';
+
+import { deleteFailedEntry, getFailedEntry } from '../../database/failedEntries.js';
+import { getRows } from '../../database/rows.js';
+import { getStructureRecords } from '../../database/structure.js';
+import { enqueueItems, getSaveTimestamp } from '../../sync/enqueueItems.js';
+import { createDefinitionUpdate } from '../tables/fieldCommands.js';
+import { describeFailedEntries } from './failedChangeQueries.js';
+
+/**
+ * Sends a failed change again, as an edit made now. The server decides again, so a change that is
+ * still not allowed returns to the failed list.
+ *
+ * @param {boolean} [parameters.restoreDeleted] First restores the deleted row, field or table.
+ */
+export function retryFailedChange(session, { id, restoreDeleted = false }) {
+  return session.database.write(async (transaction) => {
+    const entry = await getFailedEntry(transaction, id);
+    if (!entry) return;
+    const [{ restoreItems }] = await describeFailedEntries(transaction, [entry]);
+    const items = await renewItems(session, transaction, entry);
+    await deleteFailedEntry(transaction, entry);
+    await enqueueItems(transaction, entry.workspaceId, [
+      ...(restoreDeleted ? restoreItems : []),
+      ...items,
+    ]);
+  });
+}
+
+export function discardFailedChange(session, { id }) {
+  return session.database.write(async (transaction) => {
+    const entry = await getFailedEntry(transaction, id);
+    if (entry) await deleteFailedEntry(transaction, entry);
+  });
+}
+
+async function renewItems(session, reader, { workspaceId, items }) {
+  const records = await getStructureRecords(reader, workspaceId);
+  const rowIds = new Set(items.map((item) => item.rowId).filter(Boolean));
+  const rows = await getRows(reader, [...rowIds]);
+  const serverTime = session.getServerTime();
+  const lastSavesByRowId = new Map();
+
+  /** Values that were one save stay one save, and later saves stay later. */
+  function renewTimestamp({ rowId, updatedAt }) {
+    const lastSave = lastSavesByRowId.get(rowId);
+    if (lastSave?.originalTimestamp === updatedAt) return lastSave.timestamp;
+    const earliestTime = lastSave ? Date.parse(lastSave.timestamp) + 1 : serverTime;
+    const timestamp = getSaveTimestamp(rows.get(rowId), earliestTime);
+    lastSavesByRowId.set(rowId, { originalTimestamp: updatedAt, timestamp });
+    return timestamp;
+  }
+
+  return items.map((item) => {
+    if (item.type === 'value.set') {
+      const field = records.get(item.fieldId);
+      const data = (field && convertValue(field, item.data)) ?? item.data;
+      return { ...item, data, updatedAt: renewTimestamp(item) };
+    }
+    const field = item.type === 'field.update' && item.data.options && records.get(item.id);
+    return field ? { ...item, data: rebaseFieldUpdate(session, field, item.data) } : item;
+  });
+}
+
+/** Applies the user's definition over another owner's, keeping the choices that the other added. */
+function rebaseFieldUpdate(session, currentField, { conversion, ...data }) {
+  const retiredChoices = conversion?.retiredChoices ?? {};
+  const type = data.type ?? currentField.type;
+  const options = { ...data.options };
+  const replacementIds = Object.fromEntries(
+    Object.entries(retiredChoices).map(([id, choice]) => [id, choice.replacementId]),
+  );
+
+  if (options.choices) {
+    const ownIdsByLabel = new Map(
+      options.choices.map(({ id, label }) => [getChoiceLabelKey(label), id]),
+    );
+    for (const choice of currentField.options.choices ?? []) {
+      if (findChoice(data, choice.id) || retiredChoices[choice.id]) continue;
+      const ownId = ownIdsByLabel.get(getChoiceLabelKey(choice.label));
+      if (ownId) replacementIds[choice.id] = ownId;
+      else options.choices = [...options.choices, choice];
+    }
+  }
+  const definition = { type, options, replacementIds };
+  return { ...data, ...createDefinitionUpdate(session, currentField, definition) };
+}

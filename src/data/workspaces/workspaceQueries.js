@@ -1,0 +1,85 @@
+import { groupBy } from '../../database/collections.js';
+import { countFailedEntriesByWorkspace } from '../../database/failedEntries.js';
+import { countEntriesByWorkspace } from '../../database/outbox.js';
+import { getPullState, getPullStates } from '../../database/pullStates.js';
+import { getRows } from '../../database/rows.js';
+import { getStructureRecord, listStructureRecords } from '../../database/structure.js';
+import { getMemberName } from '../members/memberQueries.js';
+import { getRowTitle, toRowView } from '../rows/rowView.js';
+
+/** Before its first page, a workspace that was only listed has no `createdBy`. */
+function isDownloading(workspace, pullState) {
+  const hasPagesLeft = pullState?.phase === 'first' && pullState.cursor !== null;
+  return hasPagesLeft || workspace.createdBy === undefined;
+}
+
+/** Returns the workspace with `isDownloading`, or null when it is deleted or not on this device. */
+export async function getWorkspace(reader, workspaceId) {
+  const workspace = await getStructureRecord(reader, 'workspace', workspaceId);
+  if (!workspace || workspace.deletedAt) return null;
+  const pullState = await getPullState(reader, workspaceId);
+  return { ...workspace, isDownloading: isDownloading(workspace, pullState) };
+}
+
+/** Returns each workspace, by name, with what its tile shows. */
+export async function listWorkspaceSummaries(reader) {
+  const workspaces = await listStructureRecords(reader, 'workspace');
+  const tables = groupByWorkspace(await listStructureRecords(reader, 'table'));
+  const members = groupByWorkspace(await listStructureRecords(reader, 'member'));
+  const pullStates = await getPullStates(reader);
+  const pendingCounts = await countEntriesByWorkspace(reader, { isAcknowledged: false });
+  const failedCounts = await countFailedEntriesByWorkspace(reader);
+  const latestRows = await getLatestRows(reader);
+
+  return workspaces
+    .map((workspace) => {
+      const { id } = workspace;
+      const workspaceMembers = members.get(id) ?? [];
+      const latestRow = latestRows.get(id);
+      const isTableLive = tables.get(id)?.some((table) => table.id === latestRow?.tableId);
+      return {
+        ...workspace,
+        isDownloading: isDownloading(workspace, pullStates.get(id)),
+        tableCount: tables.get(id)?.length ?? 0,
+        members: workspaceMembers.filter((member) => member.status === 'active'),
+        pendingCount: pendingCounts.get(id) ?? 0,
+        failedCount: failedCounts.get(id) ?? 0,
+        lastActivity: isTableLive ? describeActivity(latestRow, workspaceMembers) : null,
+      };
+    })
+    .sort((first, second) => first.name.localeCompare(second.name));
+}
+
+function groupByWorkspace(records) {
+  return groupBy(records, (record) => record.workspaceId);
+}
+
+/** Returns a Map from workspace id to its last changed row, with `title`. */
+async function getLatestRows(reader) {
+  const references = await reader.getAll(
+    'SELECT workspace_id AS workspaceId, row_id AS rowId FROM latest_rows',
+  );
+  const rows = await getRows(
+    reader,
+    references.map((reference) => reference.rowId),
+  );
+  const latestRows = new Map();
+  for (const { workspaceId, rowId } of references) {
+    const row = rows.get(rowId);
+    if (!row || row.deletedAt) continue;
+    const fields = await listStructureRecords(reader, 'field', row.tableId);
+    latestRows.set(workspaceId, { ...row, title: getRowTitle(toRowView(row, fields), fields) });
+  }
+  return latestRows;
+}
+
+function describeActivity(row, members) {
+  const author = members.find((member) => member.userId === row.updatedBy);
+  return {
+    userId: row.updatedBy,
+    authorName: author ? getMemberName(author) : null,
+    rowTitle: row.title,
+    isCreation: row.version <= 1 && row.createdBy === row.updatedBy,
+    at: row.updatedAt,
+  };
+}

@@ -1,0 +1,74 @@
+import { limits } from '@fieldstone/domain';
+
+// A character takes at most four bytes in UTF-8, so a batch stays under the server's limit.
+const maximumBatchCharacters = Math.floor(limits.pushBytes / 5);
+
+/**
+ * A run of consecutive pending entries of one workspace. `items` is each entry's JSON array.
+ *
+ * @typedef {{ workspaceId: string, batchId: string, entries: object[] }} Batch
+ */
+
+/**
+ * Returns the workspace's oldest unanswered batch exactly as it was stored, or stores a new one.
+ *
+ * @returns {Promise<Batch | null>} Null when nothing is pending.
+ */
+export async function claimBatch(transaction, workspaceId, createId) {
+  const candidates = await transaction.getAll(
+    `SELECT sequence, batch_id AS batchId, item_count AS itemCount, length(items) AS characterCount
+     FROM outbox WHERE is_acknowledged = 0 AND workspace_id = ? ORDER BY sequence LIMIT ?`,
+    [workspaceId, limits.pushItems],
+  );
+  if (candidates.length === 0) return null;
+
+  const storedBatchId = candidates[0].batchId;
+  const batchId = storedBatchId ?? createId();
+  const selectedEntries = storedBatchId
+    ? candidates.filter((entry) => entry.batchId === storedBatchId)
+    : takeWithinLimits(candidates);
+  if (!storedBatchId) await assignBatchId(transaction, selectedEntries, batchId);
+
+  const entries = await transaction.getAll(
+    `SELECT sequence, item_count AS itemCount, items FROM outbox
+     WHERE sequence IN (SELECT value FROM json_each(?)) ORDER BY sequence`,
+    [formatSequences(selectedEntries)],
+  );
+  return { workspaceId, batchId, entries };
+}
+
+function takeWithinLimits(candidates) {
+  let itemCount = 0;
+  let characterCount = 0;
+  const overflowIndex = candidates.findIndex((entry) => {
+    itemCount += entry.itemCount;
+    characterCount += entry.characterCount;
+    return itemCount > limits.pushItems || characterCount > maximumBatchCharacters;
+  });
+  return overflowIndex === -1 ? candidates : candidates.slice(0, Math.max(overflowIndex, 1));
+}
+
+/** Turns a batch of two or more entries into two new batches. */
+export async function halveBatch(transaction, { entries }, createId) {
+  const middleIndex = Math.ceil(entries.length / 2);
+  await assignBatchId(transaction, entries.slice(0, middleIndex), createId());
+  await assignBatchId(transaction, entries.slice(middleIndex), createId());
+}
+
+export async function acknowledgeBatch(transaction, { entries }) {
+  await transaction.run(
+    'UPDATE outbox SET is_acknowledged = 1 WHERE sequence IN (SELECT value FROM json_each(?))',
+    [formatSequences(entries)],
+  );
+}
+
+function assignBatchId(transaction, entries, batchId) {
+  return transaction.run(
+    'UPDATE outbox SET batch_id = ? WHERE sequence IN (SELECT value FROM json_each(?))',
+    [batchId, formatSequences(entries)],
+  );
+}
+
+function formatSequences(entries) {
+  return JSON.stringify(entries.map((entry) => entry.sequence));
+}

@@ -1,0 +1,92 @@
+import { indexById } from '../database/collections.js';
+import { deleteAcknowledgedEntries, listEntryTargets } from '../database/outbox.js';
+import { createPullState, getPullState, storePullState } from '../database/pullStates.js';
+import { refreshProjections } from '../database/refreshProjections.js';
+import { indexRows } from '../database/rowIndex.js';
+import { markServerRecordsStale, storeServerRecords } from '../database/serverRecords.js';
+import { finishRepeatedDownload } from './lostChanges.js';
+
+const structureTypesByPageProperty = { members: 'member', tables: 'table', fields: 'field' };
+
+/**
+ * Pulls and stores one page. No push of this workspace may run at the same time: the last page
+ * replaces every acknowledged entry, which is right only if it was requested after them.
+ *
+ * @returns {Promise<{ hasMore: boolean }>}
+ */
+export async function pullPage({ database, api }, workspaceId, transfer) {
+  const state = await database.read((reader) => getPullState(reader, workspaceId));
+  let page;
+  try {
+    page = await api.pull({ workspaceId, cursor: state.cursor }, transfer);
+  } catch (error) {
+    if (error.code !== 'cursor_expired') throw error;
+    await database.write((transaction) => restartDownload(transaction, state));
+    return { hasMore: true };
+  }
+  await database.write((transaction) => storePage(transaction, state, page));
+  return { hasMore: page.hasMore };
+}
+
+/** The old records stay readable until the repeated download has confirmed or replaced them. */
+async function restartDownload(transaction, { workspaceId, syncEpoch }) {
+  await markServerRecordsStale(transaction, workspaceId);
+  await storePullState(transaction, {
+    ...createPullState(workspaceId),
+    phase: 'repeat',
+    syncEpoch,
+  });
+  transaction.reportChange('downloads', workspaceId);
+}
+
+async function storePage(transaction, state, page) {
+  const { workspaceId } = state;
+  const targets = await storeStructure(transaction, workspaceId, page);
+  await storeServerRecords(transaction, { workspaceId, type: 'row', records: page.rows });
+
+  if (page.fields.length > 0 || page.tables.length > 0) {
+    // Rows that outlived a sign-out in the outbox can be indexed only once their table is back.
+    targets.push(await listEntryTargets(transaction, workspaceId, { isAcknowledged: false }));
+  }
+  if (!page.hasMore) {
+    if (state.phase === 'repeat') {
+      targets.push(await finishRepeatedDownload(transaction, workspaceId));
+    }
+    targets.push(await listEntryTargets(transaction, workspaceId, { isAcknowledged: true }));
+    await deleteAcknowledgedEntries(transaction, workspaceId);
+  }
+
+  const pulledRows = indexById(page.rows);
+  const otherTargets = targets
+    .flat()
+    .filter(({ recordType, recordId }) => recordType !== 'row' || !pulledRows.has(recordId));
+  await refreshProjections(transaction, workspaceId, otherTargets);
+  await indexRows(transaction, workspaceId, [...pulledRows.keys()], pulledRows);
+  await advancePullState(transaction, state, page);
+}
+
+/** Returns one list of targets per record type. */
+async function storeStructure(transaction, workspaceId, page) {
+  const recordsByType = [
+    ['workspace', [page.workspace]],
+    ...Object.entries(structureTypesByPageProperty).map(([name, type]) => [type, page[name]]),
+  ];
+  for (const [type, records] of recordsByType) {
+    await storeServerRecords(transaction, { workspaceId, type, records });
+  }
+  return recordsByType.map(([recordType, records]) =>
+    records.map((record) => ({ recordType, recordId: record.id })),
+  );
+}
+
+async function advancePullState(transaction, state, page) {
+  const isDownloading = state.phase !== 'complete';
+  await storePullState(transaction, {
+    ...state,
+    cursor: page.cursor,
+    phase: page.hasMore ? state.phase : 'complete',
+    downloadedRowCount: isDownloading ? state.downloadedRowCount + page.rows.length : 0,
+    remainingRowCount: page.remainingRowCount ?? null,
+  });
+  if (isDownloading) transaction.reportChange('downloads', state.workspaceId);
+}
