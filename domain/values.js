@@ -13,11 +13,8 @@ export function areValuesEqual(first, second) {
   if ((first ?? null) === (second ?? null)) return true;
   if (typeof first !== 'object' || typeof second !== 'object' || !first || !second) return false;
   if (Array.isArray(first) !== Array.isArray(second)) return false;
-  const keys = Object.keys(first);
-  return (
-    keys.length === Object.keys(second).length &&
-    keys.every((key) => areValuesEqual(first[key], second[key]))
-  );
+  const keys = [...Object.keys(first), ...Object.keys(second)];
+  return keys.every((key) => areValuesEqual(first[key], second[key]));
 }
 
 /**
