@@ -83,7 +83,8 @@ async function startDevelopment() {
   const previewUrl = `http://localhost:${ports.PREVIEW_PORT}`;
 
   // The server prints the inbox address and the test logins, or why PostgreSQL is unreachable.
-  startChild([process.env.npm_execpath, 'run', '--silent', 'dev'], {
+  // This is its `dev` script, run without npm, whose shell would not forward SIGTERM.
+  startChild(['dev/main.js'], {
     directory: 'server',
     environment: { PORT: ports.PORT, PUBLIC_URL: lanApiUrl },
     stdio: ['ignore', 'inherit', 'inherit'],
@@ -99,7 +100,6 @@ async function startDevelopment() {
 
   console.log(`
 Browser preview   ${previewUrl}
-API for a phone   ${lanApiUrl}
 Metro             http://${getLanAddress()}:${ports.METRO_PORT} (open it in a development build)
 Press Ctrl-C to stop.
 `);
