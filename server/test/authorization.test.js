@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+import { parse } from 'yaml';
+import { apiSpecPath } from '../src/http/createApp.js';
+import { createWorkspaceFixture } from './support/fixtures.js';
+import { createRowItem } from './support/items.js';
+import { createEmail, useTestServer } from './support/testServer.js';
+
+const server = useTestServer();
+
+const httpMethods = ['get', 'post', 'put', 'patch', 'delete'];
+const operations = Object.entries(parse(readFileSync(apiSpecPath, 'utf8')).paths).flatMap(
+  ([path, pathItem]) =>
+    httpMethods
+      .filter((method) => pathItem[method])
+      .map((method) => ({ operationId: pathItem[method].operationId, method, path })),
+);
+
+const callers = {
+  noToken: () => server.anonymous,
+  nonMember: () => server.createClient(),
+  viewer: (fixture) => fixture.addMember('viewer'),
+};
+
+const forEveryone = (outcome) => ({ noToken: outcome, nonMember: outcome, viewer: outcome });
+const forSignedIn = (outcome) => ({ noToken: 401, nonMember: outcome, viewer: outcome });
+const forMembers = (outcome) => ({ noToken: 401, nonMember: 404, viewer: outcome });
+
+/**
+ * One entry per operation. `expected` is the HTTP status for each caller, or the failure code of
+ * the pushed item. `getRequest(fixture)` returns a valid `{params, query, body}`.
+ */
+const cases = {
+  getHealth: { expected: forEveryone(200) },
+  getJoinPage: { expected: forEveryone(200) },
+  requestCode: {
+    expected: forEveryone(200),
+    getRequest: () => ({ body: { email: createEmail() } }),
+  },
+  verifyCode: {
+    expected: forEveryone(400),
+    getRequest: ({ owner }) => ({ body: { email: owner.user.email, code: '000000' } }),
+  },
+  signOut: { expected: forSignedIn(204) },
+  getProfile: { expected: forSignedIn(200) },
+  updateProfile: {
+    expected: forSignedIn(200),
+    getRequest: () => ({ body: { displayName: 'Tom Becker' } }),
+  },
+  listWorkspaces: { expected: forSignedIn(200) },
+  inviteMember: {
+    expected: forMembers(403),
+    getRequest: ({ workspaceId }) => ({
+      params: { workspaceId },
+      body: { email: createEmail(), role: 'viewer' },
+    }),
+  },
+  changeMemberRole: {
+    expected: forMembers(403),
+    getRequest: async (fixture) => ({ params: await addEditor(fixture), body: { role: 'viewer' } }),
+  },
+  removeMember: {
+    expected: forMembers(403),
+    getRequest: async (fixture) => ({ params: await addEditor(fixture) }),
+  },
+  pushChanges: {
+    expected: forSignedIn('forbidden'),
+    getRequest: ({ workspaceId, tableId }) => ({
+      body: { workspaceId, batchId: randomUUID(), items: [createRowItem(tableId)] },
+    }),
+  },
+  pullChanges: {
+    expected: forMembers(200),
+    getRequest: ({ workspaceId }) => ({ query: { workspaceId } }),
+  },
+};
+
+async function addEditor({ workspaceId, addMember }) {
+  const [{ membershipId }] = await (await addMember('editor')).listWorkspaces();
+  return { workspaceId, membershipId };
+}
+
+test('every operation in openapi.yaml has an expected result', () => {
+  expect(Object.keys(cases).sort()).toEqual(
+    operations.map(({ operationId }) => operationId).sort(),
+  );
+});
+
+describe.each(operations)('$operationId', ({ operationId, method, path }) => {
+  test.each(Object.keys(callers))('%s gets the expected result', async (callerName) => {
+    const { expected, getRequest } = cases[operationId];
+    const fixture = await createWorkspaceFixture(server);
+    const caller = await callers[callerName](fixture);
+    const { params, query = {}, body } = (await getRequest?.(fixture)) ?? {};
+    const filledPath = path.replace(/\{(\w+)\}/g, (placeholder, name) => params[name]);
+
+    const response = await caller.request(method, filledPath, body).query(query);
+
+    expect(response.body.results?.[0].code ?? response.status).toBe(expected[callerName]);
+  });
+});

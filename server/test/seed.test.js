@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { people, testLogins } from '../dev/seed/people.js';
+import { seedDemoData } from '../dev/seed/seedDemoData.js';
+import { useTestServer } from './support/testServer.js';
+
+const server = useTestServer({ seed: true });
+
+test.each(testLogins)('$email signs in with a mailed code', async ({ email }) => {
+  const { user } = await server.signIn(email);
+
+  expect(user.displayName).toEqual(expect.any(String));
+});
+
+test('Site visits has 248 visits', async () => {
+  const anna = await server.createClient(people.anna.email);
+  const workspace = (await anna.listWorkspaces()).find(({ name }) => name === 'Site visits');
+
+  const { tables, rows } = await anna.pull(workspace.id);
+
+  const visits = tables.find(({ name }) => name === 'Visits');
+  expect(rows.filter(({ tableId }) => tableId === visits.id)).toHaveLength(248);
+});
+
+test('seeding again changes nothing', async () => {
+  const anna = await server.createClient(people.anna.email);
+  const workspaces = await anna.listWorkspaces();
+
+  await seedDemoData(server.context);
+
+  expect(await anna.listWorkspaces()).toEqual(workspaces);
+});

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { io } from 'socket.io-client';
+import supertest from 'supertest';
+import { onTestFinished } from 'vitest';
+
+/** One device's view of the API. */
+export class TestClient {
+  constructor({ url, token, user }) {
+    this.url = url;
+    this.token = token;
+    this.user = user;
+  }
+
+  request(method, path, body) {
+    const request = supertest(this.url)[method](path);
+    if (this.token) request.auth(this.token, { type: 'bearer' });
+    return body === undefined ? request : request.send(body);
+  }
+
+  get = (path) => this.request('get', path);
+  post = (path, body) => this.request('post', path, body);
+  patch = (path, body) => this.request('patch', path, body);
+  delete = (path) => this.request('delete', path);
+
+  async listWorkspaces() {
+    return (await this.get('/workspaces').expect(200)).body.workspaces;
+  }
+
+  /** Returns the results. */
+  async push(workspaceId, items, batchId = randomUUID()) {
+    const response = await this.post('/sync/push', { workspaceId, batchId, items }).expect(200);
+    return response.body.results;
+  }
+
+  /** Returns each result's failure code, or 'ok'. */
+  async pushForCodes(workspaceId, items) {
+    return (await this.push(workspaceId, items)).map((result) => result.code ?? result.status);
+  }
+
+  /** Throws unless every item succeeds. */
+  async apply(workspaceId, items) {
+    const failure = (await this.push(workspaceId, items)).find(({ status }) => status !== 'ok');
+    if (failure) throw new Error(`Expected every item to succeed, got ${JSON.stringify(failure)}`);
+  }
+
+  requestPull(workspaceId, since) {
+    return this.get('/sync/pull').query({ workspaceId, since });
+  }
+
+  async pull(workspaceId, since) {
+    return (await this.requestPull(workspaceId, since).expect(200)).body;
+  }
+
+  async pullAllPages(workspaceId, since) {
+    const pages = [await this.pull(workspaceId, since)];
+    while (pages.at(-1).hasMore) pages.push(await this.pull(workspaceId, pages.at(-1).cursor));
+    return pages;
+  }
+
+  async pullRow(workspaceId, rowId) {
+    return (await this.pull(workspaceId)).rows.find((row) => row.id === rowId);
+  }
+
+  /** Resolves to `{socket, events}`, where `events` collects `[name, payload]`. */
+  connectSocket() {
+    const socket = io(this.url, {
+      auth: { token: this.token },
+      transports: ['websocket'],
+      reconnection: false,
+      forceNew: true,
+    });
+    onTestFinished(() => socket.close());
+    const events = [];
+    socket.onAny((...event) => events.push(event));
+    return new Promise((resolve, reject) => {
+      socket.on('connect', () => resolve({ socket, events }));
+      socket.on('connect_error', reject);
+    });
+  }
+}
