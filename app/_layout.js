@@ -1,1 +1,2 @@
 export { RootLayout as default } from '../src/components/shell/RootLayout.js';
+export { CrashScreen as ErrorBoundary } from '../src/screens/errors/CrashScreen.js';

@@ -7,11 +7,13 @@ import { createStyles, useTheme } from '../../theme/index.js';
  * A scrolling form that keeps the focused input and the pinned `footer` above the keyboard.
  * `bottomInset` is padding inside the form that clears the home bar or the bottom bar.
  * `bottomOffset` is the distance from the form's bottom edge to the window's.
+ * `inputClearance` is the height that stays visible below the focused input.
  */
 export function FormScroll({
   footer,
   bottomInset = 0,
   bottomOffset = 0,
+  inputClearance,
   style,
   contentStyle,
   footerStyle,
@@ -21,13 +23,12 @@ export function FormScroll({
   const { spacing } = useTheme();
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
-  const clearance = footer ? footerHeight : 0;
 
   return (
     <View style={[styles.fill, style]}>
       <KeyboardAwareScrollView
         keyboardShouldPersistTaps="handled"
-        bottomOffset={clearance + spacing.xxxl}
+        bottomOffset={(footer ? footerHeight : 0) + (inputClearance ?? spacing.xxxl)}
         extraKeyboardSpace={footer ? -(bottomInset + bottomOffset) : -bottomOffset}
         {...scrollProps}
         style={styles.fill}

@@ -1,0 +1,1 @@
+export { WorkspaceListScreen as default } from '../../src/screens/workspaceList/WorkspaceListScreen.js';
