@@ -1,6 +1,6 @@
 /** The accessible names by which both harnesses sign in. */
 export const signInLabels = {
   email: 'Work e-mail',
-  sendCode: 'Send code',
+  sendCode: 'Send me a code',
   code: 'Sign-in code',
 };
