@@ -1,5 +1,8 @@
 export * from './accounts.js';
 export * from './colors.js';
+export * from './conditions/conditions.js';
+export { periods } from './conditions/periods.js';
+export * from './conditions/sorts.js';
 export * from './conversion.js';
 export * from './dates.js';
 export * from './failures.js';

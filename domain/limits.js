@@ -8,6 +8,9 @@ export const limits = Object.freeze({
   choicesPerList: 1_000,
   tablesPerWorkspace: 200,
   rowsPerTable: 1_000_000,
+  conditionCount: 20,
+  conditionTextLength: 500,
+  sortCount: 5,
   pushItems: 5_000,
   pushBytes: 10 * 1024 * 1024,
 });

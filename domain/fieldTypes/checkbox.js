@@ -1,3 +1,4 @@
+import { checkboxOperators } from '../conditions/operators.js';
 import { isBoolean } from '../guards.js';
 
 const checkedWords = ['yes', 'y', 'true', '1', 'x', 'checked', '✓', '✔'];
@@ -18,5 +19,6 @@ export const checkboxType = {
   },
 
   getComparableValue: () => 1,
+  operators: checkboxOperators,
   isSearchable: false,
 };

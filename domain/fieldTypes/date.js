@@ -1,3 +1,4 @@
+import { dateOperators } from '../conditions/operators.js';
 import { getZonedInstant, isDay, isInstant } from '../dates.js';
 import { parseDateText } from '../dateText.js';
 import { isBoolean } from '../guards.js';
@@ -26,5 +27,6 @@ export const dateType = {
   },
 
   getComparableValue: ({ options }, data) => (options.includeTime ? Date.parse(data) : data),
+  operators: dateOperators,
   isSearchable: false,
 };

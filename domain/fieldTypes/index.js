@@ -19,6 +19,7 @@ import { textType } from './text.js';
  *   `text` stands for, or null. `settings` is `{ decimalSeparator, timeZone }`.
  * @property {(field: object, data: unknown) => unknown} getComparableValue The form of a non-empty
  *   value that filters and sorting compare.
+ * @property {Record<string, import('../conditions/operators.js').Operator>} operators
  * @property {boolean} isSearchable Whether search matches the text of the comparable value.
  */
 

@@ -1,3 +1,4 @@
+import { listOperators } from '../conditions/operators.js';
 import { hasOnlyProperties, isBoolean } from '../guards.js';
 import { limits } from '../limits.js';
 import { getNameProblem, isShortText } from '../text.js';
@@ -69,6 +70,7 @@ export const listType = {
   },
 
   getComparableValue: (field, data) => data,
+  operators: listOperators,
   isSearchable: false,
 };
 

@@ -1,3 +1,4 @@
+import { numberOperators } from '../conditions/operators.js';
 import { limits } from '../limits.js';
 import { parseNumber } from '../numbers.js';
 import { isShortText } from '../text.js';
@@ -27,5 +28,6 @@ export const numberType = {
   parseText: (field, text, { decimalSeparator }) =>
     parseNumber(text, decimalSeparator).value ?? null,
   getComparableValue: (field, data) => data,
+  operators: numberOperators,
   isSearchable: true,
 };

@@ -1,3 +1,4 @@
+import { textOperators } from '../conditions/operators.js';
 import { isBoolean } from '../guards.js';
 import { limits } from '../limits.js';
 import { isStorableText, normalizeSearchText } from '../text.js';
@@ -26,5 +27,6 @@ export const textType = {
 
   parseText: (field, text) => (text.length <= limits.textLength ? text : null),
   getComparableValue: (field, data) => normalizeSearchText(data.trim()),
+  operators: textOperators,
   isSearchable: true,
 };

@@ -5,6 +5,7 @@ import createSagaMiddleware from 'redux-saga';
 import { accountSlice } from './accountSlice.js';
 import { preferencesSlice } from './preferencesSlice.js';
 import { syncSlice } from './syncSlice.js';
+import { viewsSlice } from './viewsSlice.js';
 
 /** Resolves to `{ store, persistor, runSaga }` once the persisted slices are loaded. */
 export async function createAppStore(keyValueStorage) {
@@ -13,7 +14,7 @@ export async function createAppStore(keyValueStorage) {
     reducer: persistReducer(
       // Without `timeout: 0` a slow read starts with empty state, which then overwrites the stored one.
       { key: 'fieldstone', storage: keyValueStorage, blacklist: [syncSlice.name], timeout: 0 },
-      combineSlices(accountSlice, preferencesSlice, syncSlice),
+      combineSlices(accountSlice, preferencesSlice, syncSlice, viewsSlice),
     ),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

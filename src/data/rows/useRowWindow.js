@@ -1,0 +1,66 @@
+import { areValuesEqual } from '@fieldstone/domain';
+import { useCallback, useMemo, useState } from 'react';
+
+import { getRowWindow } from './rowQueries.js';
+import { useRowQuery } from './useRowQuery.js';
+
+const pageLength = 30;
+export const initialRange = { firstIndex: 0, length: 2 * pageLength };
+
+// With a selector, TanStack Query also shares structure between the results of different keys.
+const selectWindow = (rowWindow) => rowWindow;
+
+/**
+ * Holds only the rows around the visible range, so memory does not grow with the table.
+ * `getRow(index)` is undefined outside the window. An unchanged row keeps its identity.
+ *
+ * @param {import('./rowQueries.js').RowQuery} query
+ */
+export function useRowWindow(query) {
+  const { tableId } = query;
+  const [position, setPosition] = useState({ tableId, range: initialRange });
+  const range = position.tableId === tableId ? position.range : initialRange;
+  if (position.tableId !== tableId) setPosition({ tableId, range });
+
+  const { data, isPending, error, refetch } = useRowQuery(query, {
+    scope: ['rowWindow'],
+    range,
+    topics: ['rows', 'structure', 'outbox', 'failures'],
+    read: (reader, fullQuery) => getRowWindow(reader, fullQuery, range),
+    select: selectWindow,
+    structuralSharing: shareUnchangedRows,
+  });
+
+  const setVisibleRange = useCallback(
+    (firstIndex, lastIndex) => {
+      const nextPosition = { tableId, range: getWindowRange(firstIndex, lastIndex) };
+      setPosition((current) => (areValuesEqual(current, nextPosition) ? current : nextPosition));
+    },
+    [tableId],
+  );
+  const getRow = useCallback((index) => data?.rows[index - data.firstIndex], [data]);
+
+  return useMemo(() => {
+    const { rowCount = 0, isFuzzy = false } = data ?? {};
+    return { rowCount, isFuzzy, isPending, error, refetch, getRow, setVisibleRange };
+  }, [data, isPending, error, refetch, getRow, setVisibleRange]);
+}
+
+/** Returns the pages that hold the visible rows, and one more on each side. */
+export function getWindowRange(firstVisibleIndex, lastVisibleIndex) {
+  const firstPage = Math.max(0, Math.floor(firstVisibleIndex / pageLength) - 1);
+  const lastPage = Math.floor(Math.max(0, firstVisibleIndex, lastVisibleIndex) / pageLength) + 1;
+  return { firstIndex: firstPage * pageLength, length: (lastPage - firstPage + 1) * pageLength };
+}
+
+// The default sharing compares by index, which renews every row after an insertion.
+function shareUnchangedRows(previousWindow, nextWindow) {
+  if (!previousWindow || !nextWindow) return nextWindow;
+  const previousRowsById = new Map(previousWindow.rows.map((row) => [row.id, row]));
+  const rows = nextWindow.rows.map((row) => {
+    const previousRow = previousRowsById.get(row.id);
+    return areValuesEqual(previousRow, row) ? previousRow : row;
+  });
+  const sharedWindow = { ...nextWindow, rows };
+  return areValuesEqual(previousWindow, sharedWindow) ? previousWindow : sharedWindow;
+}
