@@ -6,7 +6,8 @@ import { useConfirm, useToast } from '../ui/index.js';
 import { WorkspaceFormSheet } from './WorkspaceFormSheet.js';
 
 /**
- * Returns `getActions(workspace)` for an ActionMenu, and `editSheet`, which the caller renders.
+ * Returns `getActions(workspace)` for an ActionMenu, `confirmLeave(workspace)`, and `editSheet`,
+ * which the caller renders.
  * `onRemoved` is called after the user has left or deleted a workspace.
  */
 export function useWorkspaceActions({ onRemoved } = {}) {
@@ -70,5 +71,5 @@ export function useWorkspaceActions({ onRemoved } = {}) {
   const editSheet = editedWorkspace && (
     <WorkspaceFormSheet workspace={editedWorkspace} onClose={() => setEditedWorkspace(null)} />
   );
-  return { getActions, editSheet };
+  return { getActions, confirmLeave, editSheet };
 }

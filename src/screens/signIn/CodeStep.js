@@ -85,7 +85,7 @@ export function CodeStep({ email, backLabel, onBack }) {
       <Button
         label={signIn.isRunning ? 'Signing in' : 'Paste code'}
         icon="content-paste"
-        variant="tonal"
+        variant="secondary"
         isLarge
         loading={signIn.isRunning}
         onPress={pasteCode}

@@ -33,7 +33,7 @@ function ChangeServerStep({ invitation, onCancel }) {
   return (
     <SignInLayout
       title="You’re invited"
-      message="Continue only if you know this server. Your sign-in and your work will go to it."
+      message="Continue only if you know this server. It will receive your e-mail address and your work."
     >
       <InvitationCard invitation={invitation} />
       <RetryBanner message={changeServer.errorMessage} onRetry={acceptServer} />

@@ -7,7 +7,6 @@ import { createStyles, useLayout, useTheme } from '../../theme/index.js';
 
 // Leaves room above the keyboard for an error and the button below the input.
 const inputClearance = 120;
-const coverHeightRatio = 0.26;
 
 const features = [
   { icon: 'cloud-off-outline', text: 'Add and edit rows with no connection' },
@@ -44,6 +43,7 @@ export function SignInLayout({ title, message, footer, children }) {
   const { isCompact, width, height } = useLayout();
   const insets = useSafeAreaInsets();
   const isSplit = !isCompact && width > height && height > 600;
+  const coverHeight = Math.round(height * (!isCompact && height > width ? 0.36 : 0.26));
   const gutter = isCompact ? spacing.md : spacing.lg;
   const padding = {
     paddingTop: insets.top + gutter,
@@ -64,7 +64,7 @@ export function SignInLayout({ title, message, footer, children }) {
         showsVerticalScrollIndicator={false}
         contentStyle={{ paddingBottom: bottomInset }}
       >
-        {!isSplit && <Cover style={{ height: Math.round(height * coverHeightRatio) }} />}
+        {!isSplit && <Cover style={{ height: coverHeight }} />}
         <View style={[styles.form, !isCompact && styles.centeredForm]}>
           <Logo size={56} />
           <View style={styles.heading}>
