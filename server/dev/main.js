@@ -1,24 +1,14 @@
 import { once } from 'node:events';
-import { networkInterfaces } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { createServer } from '../src/createServer.js';
 import { createLogger } from '../src/logger.js';
 import { stopOnSignal } from '../src/stopOnSignal.js';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databases.js';
 import { createDevDependencies, raisedRateLimits } from './devDependencies.js';
+import { findLanAddress } from './findLanAddress.js';
 import { testLogins } from './seed/people.js';
 import { seedDemoData } from './seed/seedDemoData.js';
 import { startMailSink } from './startMailSink.js';
-
-/** Returns this computer's address on the local network, which a phone can reach. */
-function findLanAddress() {
-  const addresses = Object.values(networkInterfaces())
-    .flat()
-    .filter(({ family, internal }) => family === 'IPv4' && !internal)
-    .map(({ address }) => address);
-  // Container bridges and VPNs mostly use other ranges than a home or office network.
-  return addresses.find((address) => address.startsWith('192.168.')) ?? addresses[0] ?? 'localhost';
-}
 
 function printMail({ to, code, subject }) {
   console.log(code ? `Sign-in code for ${to}: ${code}` : `Mail to ${to}: ${subject}`);

@@ -47,7 +47,7 @@ CREATE TABLE table_rows (
   version integer NOT NULL,
   -- { <field id>: { data, updatedAt, updatedBy } }
   field_values jsonb NOT NULL,
-  -- The size of field_values as JSON, which bounds a pull page without reading the values.
+  -- The approximate size of field_values as JSON. It bounds a pull page without reading them.
   byte_count integer NOT NULL,
   change_sequence bigint NOT NULL,
   created_by uuid NOT NULL,

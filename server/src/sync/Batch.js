@@ -13,6 +13,7 @@ export class Batch {
   /** Entries for value_history that are not saved yet. */
   history = [];
   #hasChanges = false;
+  #lastClamp = null;
 
   constructor({ context, transaction, workspaceId, actor, lastSave }) {
     this.context = context;
@@ -61,7 +62,12 @@ export class Batch {
 
   /** Returns `timestamp` in UTC with milliseconds, or the server's time if that is earlier. */
   clampTimestamp(timestamp) {
-    return new Date(Math.min(Date.parse(timestamp), Date.parse(this.now))).toISOString();
+    // The values of a save share one timestamp, and formatting it for each dominated a bulk push.
+    if (this.#lastClamp?.input !== timestamp) {
+      const time = Math.min(Date.parse(timestamp), Date.parse(this.now));
+      this.#lastClamp = { input: timestamp, output: new Date(time).toISOString() };
+    }
+    return this.#lastClamp.output;
   }
 
   async saveRecords() {

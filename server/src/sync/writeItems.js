@@ -29,7 +29,11 @@ async function applyEntries(write, entries) {
   const batch = new Batch(write);
   await batch.loadWorkspace();
   if (batch.role || !batch.workspace) await batch.loadRecords(entries);
-  for (const entry of entries) entry.failure = await applyEntry(batch, entry);
+  for (const entry of entries) {
+    const outcome = applyEntry(batch, entry);
+    // Most handlers are synchronous, and an await per item is measurable in a bulk push.
+    entry.failure = outcome instanceof Promise ? await outcome : outcome;
+  }
   await batch.finish();
   return batch;
 }

@@ -1,5 +1,17 @@
 import { authorshipColumns, createRecordStore } from '../database/createRecordStore.js';
 
+// The field id, updatedAt, updatedBy and punctuation of one value in JSON.
+const VALUE_OVERHEAD_BYTES = 140;
+
+function estimateByteCount(values) {
+  let byteCount = 0;
+  for (const { data } of Object.values(values)) {
+    const text = typeof data === 'string' ? data : JSON.stringify(data);
+    byteCount += VALUE_OVERHEAD_BYTES + Buffer.byteLength(text);
+  }
+  return byteCount;
+}
+
 export const tableStore = createRecordStore({
   tableName: 'data_tables',
   columns: {
@@ -36,7 +48,7 @@ export const rowStore = createRecordStore({
     values: ['field_values', 'jsonb'],
   },
   internalColumns: { byteCount: ['byte_count', 'integer'] },
-  prepareRecord: (row) => ({ ...row, byteCount: Buffer.byteLength(JSON.stringify(row.values)) }),
+  prepareRecord: (row) => ({ ...row, byteCount: estimateByteCount(row.values) }),
 });
 
 export function listRowSizes(database, { workspaceId, since, limit }) {
