@@ -6,19 +6,20 @@ export async function getDraft(reader, draftId) {
   return draft && JSON.parse(draft.data);
 }
 
-export function saveDraft(session, { workspaceId, draftId, data }) {
-  return session.database.write(async (transaction) => {
+/** Replaces the draft, or deletes it when `data` is null. */
+export async function writeDraft(transaction, { workspaceId, draftId, data }) {
+  if (data === null) {
+    await transaction.run('DELETE FROM drafts WHERE id = ?', [draftId]);
+  } else {
     await transaction.run(
       'INSERT OR REPLACE INTO drafts (id, workspace_id, data) VALUES (?, ?, ?)',
       [draftId, workspaceId, JSON.stringify(data)],
     );
-    transaction.reportChange('drafts', workspaceId);
-  });
+  }
+  transaction.reportChange('drafts', workspaceId);
 }
 
-export function deleteDraft(session, { workspaceId, draftId }) {
-  return session.database.write(async (transaction) => {
-    await transaction.run('DELETE FROM drafts WHERE id = ?', [draftId]);
-    transaction.reportChange('drafts', workspaceId);
-  });
+/** Runs `writeDraft` in a transaction of its own. */
+export function saveDraft(session, draft) {
+  return session.database.write((transaction) => writeDraft(transaction, draft));
 }

@@ -1,0 +1,1 @@
+export { RowScreen as default } from '../../../../../src/screens/row/RowScreen.js';

@@ -1,0 +1,99 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useDraftStore } from '../../data/drafts/draftHooks.js';
+import {
+  applyInput,
+  getChangedValues,
+  getFilledValues,
+  reconcileEdits,
+  removeSavedEdits,
+} from './rowEdits.js';
+
+const noEdits = {};
+const noFields = [];
+
+/**
+ * Holds the user's edits of one row, as its draft.
+ *
+ * @param {import('./useRowSource.js').RowSource} source
+ * @param {Record<string, unknown>} [initialValues] What a new row starts with.
+ */
+export function useRowForm(source, initialValues) {
+  const { workspaceId, draftId, storedDraft, table, fields, row, isNew, canWrite } = source;
+  const draft = useDraftStore({ workspaceId, draftId, initialData: storedDraft });
+  const { store } = draft;
+  const [restoredPresets, setRestoredPresets] = useState(storedDraft?.presetValues);
+  const [isRestored, setIsRestored] = useState(storedDraft !== null);
+  const [discardCount, setDiscardCount] = useState(0);
+
+  const isEditable = canWrite && table !== null && (isNew || row !== null);
+  const editableFields = isEditable ? fields : noFields;
+  const presetValues = useMemo(
+    () => ({ ...restoredPresets, ...initialValues }),
+    [restoredPresets, initialValues],
+  );
+  const rowValues = useMemo(
+    () => row?.values ?? getFilledValues(fields, presetValues),
+    [row, fields, presetValues],
+  );
+
+  const updateEdits = useCallback(
+    (update) => {
+      const edits = update(store.getState().data?.edits ?? noEdits);
+      store.setData(Object.keys(edits).length > 0 ? { edits, presetValues } : null);
+    },
+    [store, presetValues],
+  );
+
+  const changeField = useCallback(
+    (input) => updateEdits((edits) => applyInput(edits, input)),
+    [updateEdits],
+  );
+
+  /** Reads the store, so it is current also before the next render. */
+  function getSnapshot() {
+    const edits = store.getState().data?.edits ?? noEdits;
+    const { activeEdits, orphanedEdits } = reconcileEdits(edits, editableFields);
+    const changedValues = getChangedValues(activeEdits, rowValues);
+    const hasChanges = Object.keys(changedValues).length > 0;
+    const hasUnsavedInput = hasChanges || orphanedEdits.length > 0;
+    return { edits, activeEdits, orphanedEdits, changedValues, hasChanges, hasUnsavedInput };
+  }
+
+  /** Removes what a save of `snapshot` wrote, and returns the remaining draft or null. */
+  function completeSave({ edits, orphanedEdits }) {
+    const savedEntries = Object.entries(edits).filter(([, edit]) => !orphanedEdits.includes(edit));
+    updateEdits((currentEdits) => removeSavedEdits(currentEdits, Object.fromEntries(savedEntries)));
+    setIsRestored(false);
+    return store.getState().data;
+  }
+
+  function discardEdits(discardedEdits) {
+    updateEdits((edits) =>
+      Object.fromEntries(
+        Object.entries(edits).filter(([, edit]) => !discardedEdits.includes(edit)),
+      ),
+    );
+  }
+
+  function discardDraft() {
+    if (store.getState().data === null) return;
+    store.setData(null);
+    setRestoredPresets(undefined);
+    setIsRestored(false);
+    setDiscardCount((count) => count + 1);
+  }
+
+  return {
+    ...getSnapshot(),
+    rowValues,
+    isEditable,
+    isRestored,
+    discardCount,
+    draftError: draft.error,
+    getSnapshot,
+    changeField,
+    completeSave,
+    discardEdits,
+    discardDraft,
+  };
+}

@@ -1,0 +1,71 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useAdapters } from '../../adapters/AdapterContext.js';
+import { useToast } from '../../components/ui/index.js';
+import { saveDraft } from '../../data/drafts/drafts.js';
+import { createRow, restoreRows, saveRowForm } from '../../data/rows/rowCommands.js';
+import { useOperation } from '../../data/runtime/useCommand.js';
+import { useSession } from '../../data/runtime/RuntimeContext.js';
+import { getFilledValues, getRowDraftId, listInvalidFields } from './rowEdits.js';
+
+/**
+ * Returns `saveRow()`, which resolves to the row's id, or to null when nothing was saved.
+ * `onInvalid(field)` receives the first field that blocks a save.
+ */
+export function useRowSave(source, form, onInvalid) {
+  const { workspaceId, table, fields, row, isNew } = source;
+  const session = useSession();
+  const { haptics } = useAdapters();
+  const showToast = useToast();
+  const [isBlocked, setIsBlocked] = useState(false);
+  // A second press can arrive before the button renders as busy, and would create a second row.
+  const isSavingRef = useRef(false);
+
+  async function writeNewRow(snapshot) {
+    const values = getFilledValues(fields, { ...form.rowValues, ...snapshot.changedValues });
+    const rowId = await createRow(session, { workspaceId, tableId: table.id, values });
+    const remainingDraft = form.completeSave(snapshot);
+    if (remainingDraft) {
+      const draftId = getRowDraftId(table.id, rowId);
+      await saveDraft(session, { workspaceId, draftId, data: remainingDraft });
+      form.discardDraft();
+    }
+    return rowId;
+  }
+
+  async function writeChangedValues(snapshot) {
+    if (row.isDeleted) await restoreRows(session, { workspaceId, rowIds: [row.id] });
+    await saveRowForm(session, { workspaceId, rowId: row.id, values: snapshot.changedValues });
+    // Removing the edits before the row is read again would show its old values for a moment.
+    await source.reloadRow();
+    form.completeSave(snapshot);
+    return row.id;
+  }
+
+  const write = useOperation(isNew ? writeNewRow : writeChangedValues);
+
+  async function saveRow() {
+    if (isSavingRef.current) return null;
+    Keyboard.dismiss();
+    const snapshot = form.getSnapshot();
+    const [invalidField] = listInvalidFields(fields, snapshot.activeEdits, form.rowValues);
+    setIsBlocked(Boolean(invalidField));
+    if (invalidField) {
+      haptics.playError();
+      onInvalid(invalidField);
+      return null;
+    }
+
+    isSavingRef.current = true;
+    const { isOk, result: rowId } = await write.run(snapshot);
+    isSavingRef.current = false;
+    if (!isOk) {
+      haptics.playError();
+      return null;
+    }
+    showToast(isNew ? 'Row added' : 'Changes saved');
+    return rowId;
+  }
+
+  return { saveRow, isBlocked, isSaving: write.isRunning, errorMessage: write.errorMessage };
+}

@@ -1,0 +1,24 @@
+import { formatRecentTime } from '../../components/format/formatRecentTime.js';
+import { useTimeContext } from '../../components/format/useTimeContext.js';
+import { useAccount } from '../../data/account/accountHooks.js';
+import { useMembers } from '../../data/members/memberHooks.js';
+import { getMemberName } from '../../data/members/memberQueries.js';
+
+/** Returns text such as "Visits · Edited by Marco Rossi · 09:31". */
+export function useRowSubtitle({ workspaceId, table, row, canWrite }, { hasTableName }) {
+  const { user } = useAccount();
+  const { data: members = [] } = useMembers(workspaceId);
+  const timeContext = useTimeContext();
+  if (!row) return table?.name;
+
+  const author = members.find((member) => member.userId === row.updatedBy);
+  const authorName = row.updatedBy === user?.id ? 'you' : author && getMemberName(author);
+  const verb = row.updatedAt === row.createdAt ? 'Added' : 'Edited';
+  return [
+    canWrite ? hasTableName && table?.name : 'View only',
+    authorName ? `${verb} by ${authorName}` : verb,
+    formatRecentTime(row.updatedAt, timeContext),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
