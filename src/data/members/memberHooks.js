@@ -1,3 +1,5 @@
+import { useSelector } from 'react-redux';
+
 import { useLiveQuery } from '../runtime/useLiveQuery.js';
 import { listMembers } from './memberQueries.js';
 
@@ -9,4 +11,21 @@ export function useMembers(workspaceId) {
     workspaceId,
     read: (reader) => listMembers(reader, workspaceId),
   });
+}
+
+/**
+ * `members` holds the active members, then the invited ones, and is empty while they load.
+ * A workspace that has not reached the server has its creator, with a null membership `id`.
+ */
+export function useCurrentMembers(workspace) {
+  const user = useSelector((state) => state.account.user);
+  const { data: allMembers = [], error, refetch } = useMembers(workspace.id);
+  const members = ['active', 'invited'].flatMap((status) =>
+    allMembers.filter((member) => member.status === status),
+  );
+  if (user && !workspace.membershipId) {
+    const { id: userId, email, displayName } = user;
+    members.push({ id: null, userId, email, displayName, role: 'owner', status: 'active' });
+  }
+  return { members, error, refetch };
 }

@@ -1,0 +1,92 @@
+import { accentColors } from '@fieldstone/domain';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { useAdapters } from '../../adapters/AdapterContext.js';
+import { MainScaffold } from '../../components/shell/MainScaffold.js';
+import { Banner, Card, IconTile, ListRow, SegmentedControl } from '../../components/ui/index.js';
+import { useAccount, useAppearance } from '../../data/account/accountHooks.js';
+import { createStyles, useLayout } from '../../theme/index.js';
+import { formatServerUrl } from '../signIn/formatServerUrl.js';
+import { ProfileCard } from './ProfileCard.js';
+import { SignOutCard } from './SignOutCard.js';
+
+const [blue, teal, , , violet] = accentColors;
+
+const appearanceOptions = [
+  { value: 'system', label: 'System', icon: 'theme-light-dark' },
+  { value: 'light', label: 'Light', icon: 'white-balance-sunny' },
+  { value: 'dark', label: 'Dark', icon: 'weather-night' },
+];
+
+function AppearanceCard() {
+  const [appearance, setAppearance] = useAppearance();
+  return (
+    <Card title="Appearance">
+      <SegmentedControl
+        accessibilityLabel="Appearance"
+        options={appearanceOptions}
+        value={appearance}
+        onChange={setAppearance}
+      />
+    </Card>
+  );
+}
+
+function DetailsCard({ organization, serverUrl }) {
+  const { device } = useAdapters();
+  const details = [
+    ['Organization', organization?.name ?? 'None', 'domain', blue],
+    ['Server', formatServerUrl(serverUrl), 'server-outline', teal],
+    ['Version', `Fieldstone ${device.getInfo().appVersion}`, 'information-outline', violet],
+  ];
+  return (
+    <Card title="Details" padding="list">
+      {details.map(([title, text, icon, color]) => (
+        <ListRow
+          key={title}
+          title={title}
+          subtitle={text}
+          leading={<IconTile icon={icon} color={color} size={36} />}
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function AccountScreen() {
+  const styles = useStyles();
+  const { isWide, gap } = useLayout();
+  const { user, serverUrl, isSessionExpired } = useAccount();
+  // Signing out clears the user one render before the navigator leaves this screen.
+  if (!user) return null;
+
+  const columnStyle = [{ gap }, isWide && styles.column];
+  return (
+    <MainScaffold title="Account" scroll>
+      {isSessionExpired && (
+        <Banner
+          tone="warning"
+          icon="lock-clock"
+          title="Your session has expired"
+          message="Your work is saved on this device and syncs after you sign in."
+          actions={[{ label: 'Sign in', onPress: () => router.push('/sign-in') }]}
+        />
+      )}
+      <ProfileCard user={user} />
+      <View style={[{ gap }, isWide && styles.columns]}>
+        <View style={columnStyle}>
+          <AppearanceCard />
+          <DetailsCard organization={user.organization} serverUrl={serverUrl} />
+        </View>
+        <View style={columnStyle}>
+          <SignOutCard email={user.email} />
+        </View>
+      </View>
+    </MainScaffold>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+}));
