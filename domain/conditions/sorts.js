@@ -1,7 +1,8 @@
 import { limits } from '../limits.js';
 
 /**
- * Lists sort by the order of their choices. Empty values come last in both directions, and rows
+ * Lists sort by the order of their choices, and unchecked comes before checked.
+ * Empty values come last in both directions, and rows
  * that compare equal stay in the order of their creation.
  *
  * @typedef {{ fieldId: string, direction: 'ascending' | 'descending' }} Sort

@@ -16,6 +16,8 @@ export function createSortKeys(sorts, fields) {
 }
 
 function createSortValueSql(field) {
+  // The index omits an unchecked value, which still has a direction.
+  if (field.type === 'checkbox') return sql`${createValueSql(field)} IS NOT NULL`;
   if (field.type !== 'list') return createValueSql(field);
   if (!field.options.multiple) return createChoicePositionSql(field, createValueSql(field));
   const position = createChoicePositionSql(field, sql`value`);

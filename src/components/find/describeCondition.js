@@ -1,0 +1,32 @@
+import { findChoice, findOperator, periods } from '@fieldstone/domain';
+
+const maximumLabelCount = 2;
+// "Status is Done" reads better than "Status is any of Done".
+const singleChoiceLabels = { isAnyOf: 'is', isNoneOf: 'is not', hasAllOf: 'has' };
+
+const operandFormatters = {
+  none: () => '',
+  text: (value) => `“${value.trim()}”`,
+  number: (value, field, formatValue) => formatValue(getOperandField(field), value),
+  day: (value, field, formatValue) => formatValue(getOperandField(field), value),
+  period: (value) => periods[value].label.toLowerCase(),
+  choices(value, field) {
+    const labels = value.slice(0, maximumLabelCount).map((id) => findChoice(field, id).label);
+    const hiddenCount = value.length - labels.length;
+    return labels.join(', ') + (hiddenCount > 0 ? ` +${hiddenCount}` : '');
+  },
+};
+
+/** Returns the field as it applies to an operand: with no rounding, range or time of day. */
+export function getOperandField(field) {
+  return { ...field, required: false, options: { unit: field.options.unit } };
+}
+
+/** Returns a valid condition as user text, such as "Amount is at least 50". */
+export function describeCondition({ operator, value }, field, formatValue) {
+  const { label, operand } = findOperator(field, operator);
+  const isSingleChoice = operand === 'choices' && value.length === 1;
+  const operatorText = isSingleChoice ? singleChoiceLabels[operator] : label;
+  const operandText = operandFormatters[operand](value, field, formatValue);
+  return `${field.name} ${operatorText} ${operandText}`.trim();
+}
