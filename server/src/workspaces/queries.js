@@ -4,7 +4,7 @@ const WORKSPACE_COLUMNS = `workspaces.id, workspaces.name, kind, color, template
 const AUTHORSHIP_COLUMNS = `created_by AS "createdBy", workspaces.created_at AS "createdAt",
   updated_by AS "updatedBy", updated_at AS "updatedAt"`;
 
-/** The single definition of access: joins each workspace to its active memberships. */
+/** Defines who has access: joins each workspace to its active memberships. */
 const WORKSPACES_WITH_MEMBERS = `workspaces JOIN memberships
   ON memberships.workspace_id = workspaces.id AND memberships.status = 'active'`;
 
