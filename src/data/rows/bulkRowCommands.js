@@ -1,0 +1,37 @@
+import { areValuesEqual, convertValue, validateValue } from '@fieldstone/domain';
+
+import { getRows } from '../../database/rows.js';
+import { listFields } from '../tables/tableQueries.js';
+import { createRows, updateRows } from './rowCommands.js';
+import { getRowViews } from './rowView.js';
+
+/** Creates a copy of each row of one table, and resolves to the ids of the copies. */
+export async function duplicateRows(session, { workspaceId, tableId, rowIds }) {
+  const rowViews = await session.database.read(async (reader) =>
+    getRowViews(reader, rowIds, await listFields(reader, tableId)),
+  );
+  return createRows(session, { workspaceId, tableId, rows: rowViews.map((row) => row.values) });
+}
+
+/**
+ * Sets `field` to `data` in each row. Resolves to the `updates` with which `updateRows` reverts the
+ * change, or to null when a previous value is invalid now, such as an empty required one.
+ */
+export async function setValueInRows(session, { workspaceId, rowIds, field, data }) {
+  const rows = await session.database.read((reader) => getRows(reader, rowIds));
+  const changes = [...rows.values()]
+    .map((row) => ({
+      rowId: row.id,
+      previousData: convertValue(field, row.values[field.id]?.data),
+    }))
+    .filter(({ previousData }) => !areValuesEqual(previousData, data));
+
+  const updates = changes.map(({ rowId }) => ({ rowId, values: { [field.id]: data } }));
+  await updateRows(session, { workspaceId, updates });
+
+  if (changes.some(({ previousData }) => validateValue(field, previousData))) return null;
+  return changes.map(({ rowId, previousData }) => ({
+    rowId,
+    values: { [field.id]: previousData },
+  }));
+}
