@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAdapters } from '../../adapters/AdapterContext.js';
 import { createStyles } from '../../theme/index.js';
-import { AppText, FormField, IconButton, InputFrame, Touchable } from '../ui/index.js';
+import { AppText, FormField, Icon, InputFrame, Touchable } from '../ui/index.js';
 import { useValueFormatter } from '../values/formatValue.js';
 import { fromPickerDate, toPickerDate } from './pickerDates.js';
 
@@ -47,11 +47,13 @@ export function DateInput({
           <AppText color={value ? 'text' : 'textSecondary'}>{text}</AppText>
         </Touchable>
         {value && !disabled ? (
-          <IconButton
-            icon="close"
+          <Touchable
             accessibilityLabel={`Clear ${field.name}`}
             onPress={() => onChange(null, {})}
-          />
+            style={styles.clearButton}
+          >
+            <Icon name="close" size="sm" />
+          </Touchable>
         ) : null}
       </InputFrame>
       {isOpen && (
@@ -67,7 +69,7 @@ export function DateInput({
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   frame: { gap: 0, paddingHorizontal: 0 },
   opener: {
     flex: 1,
@@ -75,6 +77,15 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     justifyContent: 'center',
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
+    borderRadius: radii.control,
+  },
+  clearButton: {
+    width: sizes.touchTarget,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    // The target overlaps the date, which then fits on one line in half of a phone's width.
+    marginLeft: -spacing.md,
     borderRadius: radii.control,
   },
 }));
