@@ -3,9 +3,9 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { getRowWindow } from './rowQueries.js';
 import { useRowQuery } from './useRowQuery.js';
+import { getWindowRange } from './windowRange.js';
 
-const pageLength = 30;
-export const initialRange = { firstIndex: 0, length: 2 * pageLength };
+const initialRange = getWindowRange(0, 0);
 
 // With a selector, TanStack Query also shares structure between the results of different keys.
 const selectWindow = (rowWindow) => rowWindow;
@@ -44,13 +44,6 @@ export function useRowWindow(query) {
     const { rowCount = 0, isFuzzy = false } = data ?? {};
     return { rowCount, isFuzzy, isPending, error, refetch, getRow, setVisibleRange };
   }, [data, isPending, error, refetch, getRow, setVisibleRange]);
-}
-
-/** Returns the pages that hold the visible rows, and one more on each side. */
-export function getWindowRange(firstVisibleIndex, lastVisibleIndex) {
-  const firstPage = Math.max(0, Math.floor(firstVisibleIndex / pageLength) - 1);
-  const lastPage = Math.floor(Math.max(0, firstVisibleIndex, lastVisibleIndex) / pageLength) + 1;
-  return { firstIndex: firstPage * pageLength, length: (lastPage - firstPage + 1) * pageLength };
 }
 
 // The default sharing compares by index, which renews every row after an insertion.

@@ -66,6 +66,8 @@ export async function getIndexRevision(reader) {
 }
 
 async function createChangeLog(reader) {
+  // Results hold users' values, which must not outlive them in a temporary file.
+  await reader.getAll('PRAGMA temp_store = MEMORY');
   await reader.getAll(
     'CREATE TEMP TABLE IF NOT EXISTS index_changes (revision INTEGER PRIMARY KEY, row_id TEXT)',
   );
