@@ -33,6 +33,7 @@ function AppearanceCard() {
 }
 
 function DetailsCard({ organization, serverUrl }) {
+  const styles = useStyles();
   const { device } = useAdapters();
   const details = [
     ['Organization', organization?.name ?? 'None', 'domain', blue],
@@ -40,7 +41,7 @@ function DetailsCard({ organization, serverUrl }) {
     ['Version', `Fieldstone ${device.getInfo().appVersion}`, 'information-outline', violet],
   ];
   return (
-    <Card title="Details" padding="list">
+    <Card title="Details" padding="list" style={styles.details}>
       {details.map(([title, text, icon, color]) => (
         <ListRow
           key={title}
@@ -75,10 +76,10 @@ export function AccountScreen() {
       <ProfileCard user={user} />
       <View style={[{ gap }, isWide && styles.columns]}>
         <View style={columnStyle}>
-          <AppearanceCard />
           <DetailsCard organization={user.organization} serverUrl={serverUrl} />
         </View>
         <View style={columnStyle}>
+          <AppearanceCard />
           <SignOutCard email={user.email} />
         </View>
       </View>
@@ -89,4 +90,5 @@ export function AccountScreen() {
 const useStyles = createStyles(() => ({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
+  details: { flexGrow: 1 },
 }));

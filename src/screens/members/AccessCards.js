@@ -37,7 +37,7 @@ export function OwnAccessCard({ role, isOnlyOwner, canLeave, onLeave }) {
         icon="exit-to-app"
         variant="dangerOutline"
         style={[styles.button, isMedium && styles.narrowButton]}
-        disabled={!canLeave}
+        disabled={!canLeave || isOnlyOwner}
         onPress={onLeave}
       />
     </Card>

@@ -28,7 +28,7 @@ function describeCounts(members) {
 /** A virtualized list that is drawn as one card. `header` and `footer` scroll with it. */
 export function MemberList({ workspace, members, isEditable, action, header, footer }) {
   const styles = useStyles();
-  const { isCompact, gap } = useLayout();
+  const { isCompact, isWide, gap } = useLayout();
   const bottomInset = useBottomInset();
   const [search, setSearch] = useState('');
   const matchingMembers = searchMembers(members, search);
@@ -42,63 +42,66 @@ export function MemberList({ workspace, members, isEditable, action, header, foo
   );
 
   return (
-    <FlashList
-      data={matchingMembers}
-      keyExtractor={(member) => member.id ?? member.userId}
-      renderItem={({ item }) => (
-        <View style={styles.surface}>
-          <Divider />
-          <MemberRow workspace={workspace} member={item} isEditable={isEditable} />
-        </View>
-      )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingBottom: bottomInset }}
-      ListHeaderComponent={
-        <View style={{ gap }}>
-          {header}
-          <View style={[styles.surface, styles.top]}>
-            <View style={styles.toolbar}>
-              <View style={styles.fill}>
-                <AppText variant="section" role="heading">
-                  People with access
-                </AppText>
-                <AppText variant="metadata" color="textSecondary">
-                  {describeCounts(members)}
-                </AppText>
-              </View>
-              {!isCompact && searchField}
-              {action}
-            </View>
-            {isCompact && searchField}
-            {!isCompact && <MemberColumnHeaders />}
+    <View style={[styles.fill, isWide && styles.pane]}>
+      <FlashList
+        data={matchingMembers}
+        keyExtractor={(member) => member.id ?? member.userId}
+        renderItem={({ item }) => (
+          <View style={styles.surface}>
+            <Divider />
+            <MemberRow workspace={workspace} member={item} isEditable={isEditable} />
           </View>
-        </View>
-      }
-      ListEmptyComponent={
-        <View style={styles.surface}>
-          <EmptyState
-            icon="account-search-outline"
-            title="Nobody found"
-            message={`No name or address matches “${search.trim()}”.`}
-            action={{ label: 'Show everyone', variant: 'tonal', onPress: () => setSearch('') }}
-          />
-        </View>
-      }
-      ListFooterComponent={
-        <View style={{ gap }}>
-          <View style={[styles.surface, styles.bottom]} />
-          {footer}
-        </View>
-      }
-    />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+        ListHeaderComponent={
+          <View style={{ gap }}>
+            {header}
+            <View style={[styles.surface, styles.top]}>
+              <View style={styles.toolbar}>
+                <View style={styles.fill}>
+                  <AppText variant="section" role="heading">
+                    People with access
+                  </AppText>
+                  <AppText variant="metadata" color="textSecondary">
+                    {describeCounts(members)}
+                  </AppText>
+                </View>
+                {!isCompact && searchField}
+                {action}
+              </View>
+              {isCompact && searchField}
+              {!isCompact && <MemberColumnHeaders />}
+            </View>
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.surface}>
+            <EmptyState
+              icon="account-search-outline"
+              title="Nobody found"
+              message={`No name or address matches “${search.trim()}”.`}
+              action={{ label: 'Show everyone', variant: 'tonal', onPress: () => setSearch('') }}
+            />
+          </View>
+        }
+        ListFooterComponent={
+          <View style={{ gap }}>
+            <View style={[styles.surface, styles.bottom]} />
+            {footer}
+          </View>
+        }
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  pane: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.card },
   surface: { backgroundColor: colors.card },
   top: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   bottom: {

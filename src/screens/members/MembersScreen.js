@@ -63,13 +63,14 @@ function Members({ workspace }) {
 
   return (
     <View style={[styles.columns, { gap }]}>
-      <View style={styles.fill}>
+      <View style={[styles.fill, { gap }]}>
+        {isWide && banner}
         <MemberList
           workspace={workspace}
           members={members}
           isEditable={isManager && !notice}
           action={isManager && inviteButton}
-          header={banner}
+          header={!isWide && banner}
           footer={!isWide && accessCards}
         />
       </View>

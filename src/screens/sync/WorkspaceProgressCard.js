@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatCount } from '../../components/format/formatCount.js';
-import { Card, Icon, ListRow, ProgressBar } from '../../components/ui/index.js';
+import { Card, Icon, ListRow, ProgressBar, Spinner } from '../../components/ui/index.js';
 import { WorkspaceIcon } from '../../components/workspaces/WorkspaceIcon.js';
 import { useWorkspaceSummaries } from '../../data/workspaces/workspaceHooks.js';
 import { createStyles } from '../../theme/index.js';
@@ -19,7 +19,8 @@ function describeUnsentChanges({ pendingCount, failedCount }) {
   return parts.filter(Boolean).join(' · ');
 }
 
-function StateIcon({ workspace: { pendingCount, failedCount } }) {
+function StateIcon({ workspace: { pendingCount, failedCount }, download, isOnline }) {
+  if (download) return isOnline ? <Spinner /> : <Icon name="cloud-download-outline" />;
   if (failedCount > 0) return <Icon name="alert-circle-outline" color="error" />;
   if (pendingCount > 0) return <Icon name="clock-outline" color="warning" />;
   return <Icon name="check-circle-outline" color="success" />;
@@ -39,11 +40,11 @@ function WorkspaceProgress({ workspace, download, isOnline }) {
             : describeUnsentChanges(workspace) || idleText
         }
         leading={<WorkspaceIcon workspace={workspace} size={36} />}
-        trailing={!download && <StateIcon workspace={workspace} />}
+        trailing={<StateIcon workspace={workspace} download={download} isOnline={isOnline} />}
       />
-      {download && (
+      {download?.totalRowCount > 0 && (
         <ProgressBar
-          progress={download.progress ?? (isOnline ? undefined : 0)}
+          progress={download.progress}
           accessibilityLabel={`Download of ${name}`}
           style={styles.progress}
         />
