@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { createStyles, useTheme } from '../../theme/index.js';
@@ -48,7 +48,7 @@ function Turbine({ x, y, scale, angle, color }) {
   );
 }
 
-function Scene() {
+const Scene = memo(function Scene() {
   const { brand } = useTheme();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 2400 240" preserveAspectRatio="xMaxYMax slice">
@@ -68,7 +68,7 @@ function Scene() {
       ))}
     </Svg>
   );
-}
+});
 
 /** A card with the landscape behind its children. `sceneHeight` confines the scene to the bottom. */
 export function Cover({ sceneHeight = '100%', style, children }) {

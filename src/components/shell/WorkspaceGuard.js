@@ -26,7 +26,6 @@ function UnavailableWorkspace({ query }) {
       ) : (
         <EmptyState
           icon="folder-off-outline"
-          tone="neutral"
           title="This workspace is no longer available"
           message="It was deleted, or it isn’t shared with you any more."
           action={{ label: 'Back to workspaces', onPress: openWorkspaceList }}

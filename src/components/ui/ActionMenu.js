@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Menu } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { createStyles, useLayout } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
@@ -22,6 +23,8 @@ export function ActionMenu({
 }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
+  // Paper ignores the reduced-motion setting under a custom theme. Its menu takes 250 ms at scale 1.
+  const animationScale = useReducedMotion() ? 0 : 0.6;
   const [isOpen, setIsOpen] = useState(false);
   const openMenu = () => setIsOpen(true);
   const closeMenu = () => setIsOpen(false);
@@ -70,6 +73,7 @@ export function ActionMenu({
             onDismiss={closeMenu}
             anchor={<View style={styles.anchorLine} />}
             mode="flat"
+            theme={{ animation: { scale: animationScale } }}
             contentStyle={styles.menu}
           >
             {rows}

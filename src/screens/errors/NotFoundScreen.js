@@ -9,7 +9,6 @@ export function NotFoundScreen() {
     <Screen>
       <EmptyState
         icon="link-variant-off"
-        tone="neutral"
         title="This link doesn’t lead anywhere"
         message="It may be incomplete, or made for a newer version of Fieldstone."
         action={{ label: 'Open Fieldstone', onPress: () => router.dismissTo(homePath) }}

@@ -55,7 +55,7 @@ export function WorkspaceListEmptyState({ query, searchText, user, onClearSearch
         title="No workspaces yet"
         message={
           onCreate
-            ? 'A workspace holds the tables of one project, client or activity, and the people who share them.'
+            ? 'Create one for a project, a client or an activity, then invite the people you work with.'
             : `A workspace appears here when someone shares it with ${user.email}.`
         }
         action={onCreate && { label: 'Create a workspace', icon: 'plus', onPress: onCreate }}

@@ -78,7 +78,7 @@ export function WorkspaceListScreen() {
     <>
       {hasWorkspaces && (
         <IconButton
-          icon={isSearching ? 'magnify-close' : 'magnify'}
+          icon={isSearching ? 'close' : 'magnify'}
           accessibilityLabel={isSearching ? 'Close search' : 'Search'}
           onPress={isSearching ? closeSearch : () => setIsSearchOpen(true)}
         />

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../components/format/formatCount.js';
 import { formatRecentTime } from '../../components/format/formatRecentTime.js';
@@ -85,8 +86,7 @@ function RegularContent({ workspace, activity, user, timeContext }) {
   );
 }
 
-/** `actions` open from the tile's menu button, or from a long press on compact widths. */
-export function WorkspaceTile({ workspace, user, timeContext, actions }) {
+function Tile({ workspace, user, timeContext, actions }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const activity = describeActivity(workspace, user.id);
@@ -131,6 +131,14 @@ export function WorkspaceTile({ workspace, user, timeContext, actions }) {
     </View>
   );
 }
+
+/**
+ * `actions` open from the tile's menu button, or from a long press on compact widths. They derive
+ * from `workspace`, so a change in another workspace does not render this tile again.
+ */
+export const WorkspaceTile = memo(Tile, (previous, next) =>
+  ['workspace', 'user', 'timeContext'].every((name) => previous[name] === next[name]),
+);
 
 const useStyles = createStyles(({ spacing }) => ({
   fill: { flex: 1 },

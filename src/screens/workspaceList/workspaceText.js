@@ -21,11 +21,11 @@ export function describeWorkspaceList(workspaces, now) {
 }
 
 /** Returns a line such as "Client · 3 tables · 2 guests". */
-export function describeWorkspace({ kind, tableCount, members, isDownloading }) {
+export function describeWorkspace({ kind, tableCount, members }) {
   const guestCount = members.filter((member) => member.isGuest).length;
   return [
     (workspaceKindDetails[kind] ?? workspaceKindDetails.other).label,
-    !isDownloading && formatCount(tableCount, 'table'),
+    tableCount > 0 && formatCount(tableCount, 'table'),
     guestCount > 0 && formatCount(guestCount, 'guest'),
   ]
     .filter(Boolean)
