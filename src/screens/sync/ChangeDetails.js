@@ -1,4 +1,3 @@
-import { isEmptyValue } from '@fieldstone/domain';
 import { View } from 'react-native';
 import { formatCount } from '../../components/format/formatCount.js';
 import {
@@ -6,8 +5,8 @@ import {
   listChangedProperties,
 } from '../../components/sync/describeFailedChange.js';
 import { AppText } from '../../components/ui/index.js';
-import { ValueDisplay } from '../../components/values/ValueDisplay.js';
 import { createStyles, useTheme } from '../../theme/index.js';
+import { ReadableValue } from '../row/ReadableValue.js';
 
 const maximumLineCount = 6;
 const maximumValueCount = 6;
@@ -24,10 +23,10 @@ function DetailBox({ label, children }) {
   );
 }
 
-function TextBox({ label, text, color }) {
+function TextBox({ label, text }) {
   return (
     <DetailBox label={label}>
-      <AppText variant="bodyStrong" color={color} numberOfLines={maximumLineCount}>
+      <AppText variant="bodyStrong" numberOfLines={maximumLineCount}>
         {text}
       </AppText>
     </DetailBox>
@@ -35,12 +34,10 @@ function TextBox({ label, text, color }) {
 }
 
 function ValueBox({ label, value: { field, data } }) {
-  if (field?.type === 'checkbox') return <TextBox label={label} text={data ? 'Yes' : 'No'} />;
-  if (isEmptyValue(data)) return <TextBox label={label} text="Empty" color="textSecondary" />;
-  if (!field) return <TextBox label={label} text={String(data)} />;
+  if (!field) return <TextBox label={label} text={String(data ?? 'Empty')} />;
   return (
     <DetailBox label={label}>
-      <ValueDisplay
+      <ReadableValue
         field={field}
         data={data}
         variant="bodyStrong"
