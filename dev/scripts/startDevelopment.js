@@ -3,9 +3,10 @@ import { spawn } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
-import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+
+import { findLanAddress } from '../../server/dev/findLanAddress.js';
 
 const rootDirectory = path.resolve(import.meta.dirname, '../..');
 const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -20,12 +21,6 @@ let isStopping = false;
 function exitWithMessage(message) {
   console.error(message);
   process.exit(1);
-}
-
-function getLanAddress() {
-  const addresses = Object.values(networkInterfaces()).flat();
-  const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
-  return lanAddress?.address ?? '127.0.0.1';
 }
 
 function isPortAvailable(port) {
@@ -79,7 +74,7 @@ async function checkPrerequisites() {
 
 async function startDevelopment() {
   const localApiUrl = `http://127.0.0.1:${ports.PORT}`;
-  const lanApiUrl = process.env.PUBLIC_URL ?? `http://${getLanAddress()}:${ports.PORT}`;
+  const lanApiUrl = process.env.PUBLIC_URL ?? `http://${findLanAddress()}:${ports.PORT}`;
   const previewUrl = `http://localhost:${ports.PREVIEW_PORT}`;
 
   // The server prints the inbox address and the test logins, or why PostgreSQL is unreachable.
@@ -100,7 +95,7 @@ async function startDevelopment() {
 
   console.log(`
 Browser preview   ${previewUrl}
-Metro             http://${getLanAddress()}:${ports.METRO_PORT} (open it in a development build)
+Metro             http://${findLanAddress()}:${ports.METRO_PORT} (open it in a development build)
 Press Ctrl-C to stop.
 `);
   // This child owns the terminal, so that Expo's QR code and keyboard commands work.
