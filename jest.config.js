@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const headlessTests = [
   '<rootDir>/domain/**/*.test.js',
   '<rootDir>/src/{database,sync,store,api,data}/**/*.test.js',
@@ -45,7 +47,10 @@ function createNativeProject(platform, testMatch) {
 }
 
 export default {
-  testTimeout: 60_000,
+  // Each end-to-end worker runs a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // With an empty cache, the first test that renders the app also transpiles every screen.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedSettings,
