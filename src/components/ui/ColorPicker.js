@@ -33,7 +33,7 @@ export function ColorPicker({ value, onChange, accessibilityLabel = 'Colour', st
 }
 
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
   ring: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,14 +1,13 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 const ModalCountContext = createContext(null);
 
 /** Hosts portals, and hides its children from TalkBack while a modal is open above them. */
-export function ModalHost({ children }) {
-  const [modalCount, setModalCount] = useState(0);
+export function ModalHost({ modalCount, onModalCountChange, children }) {
   return (
-    <ModalCountContext value={setModalCount}>
+    <ModalCountContext value={onModalCountChange}>
       <Portal.Host>
         <View
           collapsable={false}

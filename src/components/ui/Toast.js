@@ -12,7 +12,7 @@ const ToastContext = createContext(null);
 const messageTimeout = 4000;
 const actionTimeout = 8000;
 
-function Toast({ message, action, tone, onDismiss }) {
+function Toast({ message, action, tone, isSheetOpen, onDismiss }) {
   const { sizes, spacing } = useTheme();
   const styles = useStyles();
   const { isCompact } = useLayout();
@@ -23,6 +23,9 @@ function Toast({ message, action, tone, onDismiss }) {
     transform: [{ translateY: (1 - progress.get()) * 12 }],
   }));
   const bottom = insets.bottom + spacing.xxl + (isCompact ? sizes.bottomBar : 0);
+  // At the bottom it would cover a bottom sheet's buttons.
+  const isAtTop = isCompact && isSheetOpen;
+  const position = isAtTop ? { top: insets.top + spacing.lg } : { bottom };
 
   function runAction() {
     onDismiss();
@@ -30,7 +33,7 @@ function Toast({ message, action, tone, onDismiss }) {
   }
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom }]}>
+    <KeyboardStickyView enabled={!isAtTop} style={[styles.container, position]}>
       <Animated.View style={[styles.toast, enterStyle]}>
         {tone === 'error' && <Icon name="alert-circle-outline" color="onInverse" />}
         <View style={styles.message}>
@@ -50,7 +53,7 @@ function Toast({ message, action, tone, onDismiss }) {
   );
 }
 
-export function ToastProvider({ children }) {
+export function ToastProvider({ isSheetOpen, children }) {
   const [toast, setToast] = useState(null);
   const showToast = useCallback((message, { action, tone } = {}) => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -67,7 +70,14 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <Toast
+          key={toast.message}
+          {...toast}
+          isSheetOpen={isSheetOpen}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }

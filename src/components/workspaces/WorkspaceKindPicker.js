@@ -4,7 +4,7 @@ import { createStyles, useLayout } from '../../theme/index.js';
 import { AppText, Icon, Touchable } from '../ui/index.js';
 import { workspaceKindDetails } from './workspaceKindDetails.js';
 
-const minimumOptionWidth = 68;
+const minimumOptionWidth = 62;
 
 export function WorkspaceKindPicker({ value, onChange }) {
   const styles = useStyles();
