@@ -6,7 +6,8 @@ import { convertAxiosError, createUnexpectedResponseError } from './ApiError.js'
 const defaultTimeout = 20_000;
 
 /**
- * Returns `request(config)`, which resolves to the JSON body and rejects with an `ApiError`.
+ * Returns `request(config)`, which resolves to the JSON body (an empty object for 204) and rejects
+ * with an `ApiError`.
  *
  * @param {object} options
  * @param {string} options.serverUrl
@@ -36,11 +37,10 @@ export function createHttpClient({ serverUrl, token, clock, onSessionRefused, on
   return async function request(config) {
     const sentAt = clock.now();
     const { status, data } = await send(config);
-    if (status === 204) return null;
+    if (status === 204) return {};
     if (!isPlainObject(data)) throw createUnexpectedResponseError(status);
-    if (data.serverTime) {
-      onServerTime?.({ serverTime: Date.parse(data.serverTime), sentAt, receivedAt: clock.now() });
-    }
+    const serverTime = Date.parse(data.serverTime);
+    if (serverTime) onServerTime?.({ serverTime, sentAt, receivedAt: clock.now() });
     return data;
   };
 }

@@ -1,7 +1,7 @@
 import { limits } from '@fieldstone/domain';
 
-// A character takes at most four bytes in UTF-8, so a batch stays under the server's limit.
-const maximumBatchCharacters = Math.floor(limits.pushBytes / 5);
+// Well under the server's limit, so that compressing a batch holds the JavaScript thread briefly.
+const maximumBatchBytes = Math.floor(limits.pushBytes / 5);
 
 /**
  * A run of consecutive pending entries of one workspace. `items` is each entry's JSON array.
@@ -16,7 +16,7 @@ const maximumBatchCharacters = Math.floor(limits.pushBytes / 5);
  */
 export async function claimBatch(transaction, workspaceId, createId) {
   const candidates = await transaction.getAll(
-    `SELECT sequence, batch_id AS batchId, item_count AS itemCount, length(items) AS characterCount
+    `SELECT sequence, batch_id AS batchId, item_count AS itemCount, octet_length(items) AS byteCount
      FROM outbox WHERE is_acknowledged = 0 AND workspace_id = ? ORDER BY sequence LIMIT ?`,
     [workspaceId, limits.pushItems],
   );
@@ -30,7 +30,8 @@ export async function claimBatch(transaction, workspaceId, createId) {
   if (!storedBatchId) await assignBatchId(transaction, selectedEntries, batchId);
 
   const entries = await transaction.getAll(
-    `SELECT sequence, item_count AS itemCount, items FROM outbox
+    `SELECT sequence, record_type AS recordType, record_id AS recordId, item_count AS itemCount, items
+     FROM outbox
      WHERE sequence IN (SELECT value FROM json_each(?)) ORDER BY sequence`,
     [formatSequences(selectedEntries)],
   );
@@ -39,11 +40,11 @@ export async function claimBatch(transaction, workspaceId, createId) {
 
 function takeWithinLimits(candidates) {
   let itemCount = 0;
-  let characterCount = 0;
+  let byteCount = 0;
   const overflowIndex = candidates.findIndex((entry) => {
     itemCount += entry.itemCount;
-    characterCount += entry.characterCount;
-    return itemCount > limits.pushItems || characterCount > maximumBatchCharacters;
+    byteCount += entry.byteCount;
+    return itemCount > limits.pushItems || byteCount > maximumBatchBytes;
   });
   return overflowIndex === -1 ? candidates : candidates.slice(0, Math.max(overflowIndex, 1));
 }

@@ -18,7 +18,7 @@ export const migrations = [
   CREATE TABLE pull_states (
     workspace_id TEXT PRIMARY KEY,
     cursor TEXT,
-    phase TEXT NOT NULL DEFAULT 'first' CHECK (phase IN ('first', 'repeat', 'complete')),
+    phase TEXT NOT NULL DEFAULT 'first' CHECK (phase IN ('first', 'repeat', 'restore', 'complete')),
     sync_epoch TEXT,
     downloaded_row_count INTEGER NOT NULL DEFAULT 0,
     remaining_row_count INTEGER
@@ -78,6 +78,18 @@ export const migrations = [
     search_text TEXT NOT NULL,
     PRIMARY KEY (table_key, created_at, id)
   ) WITHOUT ROWID;
+  -- Counts a table's rows without reading their values.
+  CREATE INDEX row_index_by_table ON row_index (table_key);
+
+  -- Every word that a table's rows have held: the dictionary for correcting a search.
+  CREATE TABLE table_words (
+    table_key INTEGER NOT NULL,
+    word TEXT NOT NULL,
+    PRIMARY KEY (table_key, word)
+  ) WITHOUT ROWID;
+  CREATE TRIGGER delete_table_words AFTER DELETE ON structure BEGIN
+    DELETE FROM table_words WHERE table_key = OLD.key;
+  END;
 
   CREATE TABLE latest_rows (
     workspace_id TEXT PRIMARY KEY,

@@ -83,6 +83,15 @@ export function listEntryTargets(reader, workspaceId, { isAcknowledged }) {
   );
 }
 
+/** Returns the ids of the rows that have entries, pending or acknowledged. */
+export async function listOutboxRowIds(reader, workspaceId) {
+  const rows = await reader.getAll(
+    "SELECT DISTINCT record_id AS id FROM outbox WHERE workspace_id = ? AND record_type = 'row'",
+    [workspaceId],
+  );
+  return rows.map((row) => row.id);
+}
+
 /** Returns a Map from workspace id to its number of such entries, oldest entry first. */
 export async function countEntriesByWorkspace(reader, { isAcknowledged }) {
   const counts = await reader.getAll(

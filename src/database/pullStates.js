@@ -1,11 +1,12 @@
 /**
  * How far the device has pulled a workspace. `phase` is `first` during the first download, `repeat`
- * while it downloads again after an expired cursor, and `complete` otherwise.
+ * while it downloads again after an expired cursor, `restore` while it does so under a new sync
+ * epoch, and `complete` otherwise.
  *
  * @typedef {object} PullState
  * @property {string} workspaceId
  * @property {string | null} cursor
- * @property {'first' | 'repeat' | 'complete'} phase
+ * @property {'first' | 'repeat' | 'restore' | 'complete'} phase
  * @property {string | null} syncEpoch The epoch under which the server last listed the workspace.
  * @property {number} downloadedRowCount Rows received in this download.
  * @property {number | null} remainingRowCount

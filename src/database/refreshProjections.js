@@ -1,8 +1,10 @@
-import { requiresConversion } from '@fieldstone/domain';
+import { areValuesEqual, requiresConversion } from '@fieldstone/domain';
 
 import { groupBy } from './collections.js';
+import { listOutboxRowIds } from './outbox.js';
 import { indexRows, listIndexedRowIds } from './rowIndex.js';
 import { getProjectedRecords } from './rows.js';
+import { getServerRecords } from './serverRecords.js';
 import { deleteStructureRecord, getStructureTexts, storeStructureRecord } from './structure.js';
 
 /**
@@ -12,25 +14,18 @@ import { deleteStructureRecord, getStructureTexts, storeStructureRecord } from '
  * @param {{ recordType: string, recordId: string }[]} targets
  */
 export async function refreshProjections(transaction, workspaceId, targets) {
-  const rowIds = new Set();
-  const outdatedTableIds = new Set();
-
+  const rowIdLists = [];
   for (const [type, typeTargets] of groupBy(targets, (target) => target.recordType)) {
     const ids = [...new Set(typeTargets.map((target) => target.recordId))];
     if (type === 'row') {
-      ids.forEach((id) => rowIds.add(id));
+      rowIdLists.push(ids);
       continue;
     }
     const changes = await refreshStructure(transaction, { workspaceId, type, ids });
-    for (const { before, after } of changes) {
-      if (type === 'field' && isIndexOutdated(before, after)) outdatedTableIds.add(before.tableId);
-    }
+    if (type === 'field')
+      rowIdLists.push(await listOutdatedRowIds(transaction, workspaceId, changes));
   }
-
-  for (const tableId of outdatedTableIds) {
-    (await listIndexedRowIds(transaction, tableId)).forEach((id) => rowIds.add(id));
-  }
-  await indexRows(transaction, workspaceId, [...rowIds]);
+  await indexRows(transaction, workspaceId, [...new Set(rowIdLists.flat())]);
 }
 
 async function refreshStructure(transaction, { workspaceId, type, ids }) {
@@ -52,12 +47,39 @@ async function refreshStructure(transaction, { workspaceId, type, ids }) {
   return changes;
 }
 
-function isIndexOutdated(before, after) {
+/** Returns the rows whose indexed values may differ after these changes to fields. */
+async function listOutdatedRowIds(reader, workspaceId, fieldChanges) {
+  const changes = fieldChanges.filter(isDefinitionChange);
+  if (changes.length === 0) return [];
+
+  const fieldIds = changes.map(({ before }) => before.id);
+  const serverFields = await getServerRecords(reader, 'field', fieldIds);
+  const outdatedTableIds = changes
+    .filter((change) => affectsStoredValues(change, serverFields.get(change.before.id)))
+    .map(({ before }) => before.tableId);
+
+  // A value in the outbox may have been written for any earlier definition.
+  const rowIdLists = [await listOutboxRowIds(reader, workspaceId)];
+  for (const tableId of new Set(outdatedTableIds)) {
+    rowIdLists.push(await listIndexedRowIds(reader, tableId));
+  }
+  return rowIdLists.flat();
+}
+
+function isDefinitionChange({ before, after }) {
   if (!before) return false;
-  if (!after || Boolean(before.deletedAt) !== Boolean(after.deletedAt)) return true;
-  // The reverse direction applies when a refused change is taken back and its choices return.
-  const hasRestoredChoice = (after.options.choices ?? []).some(
-    (choice) => before.conversion?.retiredChoices?.[choice.id],
+  if (isDeletionChange(before, after)) return true;
+  return ['type', 'options', 'conversion'].some(
+    (name) => !areValuesEqual(before[name], after[name]),
   );
-  return hasRestoredChoice || requiresConversion(before, after);
+}
+
+function isDeletionChange(before, after) {
+  return !after || Boolean(before.deletedAt) !== Boolean(after.deletedAt);
+}
+
+/** Stored values fit `serverField`. While a change is unsent, they are converted on reading. */
+function affectsStoredValues({ before, after }, serverField) {
+  if (isDeletionChange(before, after) || requiresConversion(before, after)) return true;
+  return Boolean(serverField) && requiresConversion(serverField, before);
 }

@@ -1,6 +1,6 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 
-import { signedIn, signedOut } from './accountSlice.js';
+import { sessionExpired, signedIn, signedOut } from './accountSlice.js';
 
 /**
  * Wakes the sync loop. The payload `{ workspaceId?, refreshList? }` names what to pull besides
@@ -38,7 +38,7 @@ export const syncSlice = createSlice({
     },
   },
   extraReducers(builder) {
-    builder.addCase(signedIn, () => initialState).addCase(signedOut, () => initialState);
+    builder.addMatcher(isAnyOf(signedIn, signedOut, sessionExpired), () => initialState);
   },
 });
 

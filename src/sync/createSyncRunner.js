@@ -51,8 +51,9 @@ export function createSyncRunner(session, { requestTimeout }) {
     // Removed before the request, so that an event during the request asks for another pull.
     outdatedIds.delete(workspaceId);
     try {
-      const { hasMore } = await pullPage(session, workspaceId, transfer);
+      const { hasMore, needsSyncEpoch } = await pullPage(session, workspaceId, transfer);
       if (hasMore) outdatedIds.add(workspaceId);
+      if (needsSyncEpoch) isListOutdated = true;
     } catch (error) {
       if (error.status === 404 && error.isFromApi) {
         isListOutdated = true;

@@ -22,8 +22,22 @@ const lostInRestore = {
  *
  * @returns {Promise<{ recordType: string, recordId: string }[]>} The records to project again.
  */
-export async function finishRepeatedDownload(transaction, workspaceId) {
+export async function finishRepeatedDownload(transaction, workspaceId, { isEpochChanged }) {
   const replacedRecords = await listReplacedRecords(transaction, workspaceId);
+  // A cursor that expires under the same epoch and access was ahead of a restored database.
+  if (isEpochChanged || !replacedRecords.some(isAccessChange)) {
+    await addLostChanges(transaction, workspaceId, replacedRecords);
+  }
+  await deleteReplacedRecords(transaction, workspaceId);
+  return replacedRecords.map(({ type, previous }) => ({ recordType: type, recordId: previous.id }));
+}
+
+function isAccessChange({ type, previous, current }) {
+  if (type !== 'workspace') return false;
+  return previous.role !== current.role || previous.membershipId !== current.membershipId;
+}
+
+async function addLostChanges(transaction, workspaceId, replacedRecords) {
   const acknowledgedEntries = await listEntries(transaction, workspaceId, { isAcknowledged: true });
 
   const failureGroups = createFailureGroups(workspaceId);
@@ -40,8 +54,6 @@ export async function finishRepeatedDownload(transaction, workspaceId) {
   }
 
   await addFailedEntries(transaction, workspaceId, failureGroups.groups);
-  await deleteReplacedRecords(transaction, workspaceId);
-  return replacedRecords.map(({ type, previous }) => ({ recordType: type, recordId: previous.id }));
 }
 
 /** Pairs each record as the server had confirmed it (`expected`) with what it has now (`current`). */

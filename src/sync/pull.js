@@ -12,7 +12,8 @@ const structureTypesByPageProperty = { members: 'member', tables: 'table', field
  * Pulls and stores one page. No push of this workspace may run at the same time: the last page
  * replaces every acknowledged entry, which is right only if it was requested after them.
  *
- * @returns {Promise<{ hasMore: boolean }>}
+ * @returns {Promise<{ hasMore: boolean, needsSyncEpoch: boolean }>} Only the workspace list carries
+ *   the sync epoch, which tells a restored server from a role change or a removal.
  */
 export async function pullPage({ database, api }, workspaceId, transfer) {
   const state = await database.read((reader) => getPullState(reader, workspaceId));
@@ -21,21 +22,18 @@ export async function pullPage({ database, api }, workspaceId, transfer) {
     page = await api.pull({ workspaceId, cursor: state.cursor }, transfer);
   } catch (error) {
     if (error.code !== 'cursor_expired') throw error;
-    await database.write((transaction) => restartDownload(transaction, state));
-    return { hasMore: true };
+    const phase = state.phase === 'restore' ? 'restore' : 'repeat';
+    await database.write((transaction) => restartDownload(transaction, { ...state, phase }));
+    return { hasMore: true, needsSyncEpoch: true };
   }
   await database.write((transaction) => storePage(transaction, state, page));
-  return { hasMore: page.hasMore };
+  return { hasMore: page.hasMore, needsSyncEpoch: state.syncEpoch === null };
 }
 
 /** The old records stay readable until the repeated download has confirmed or replaced them. */
-async function restartDownload(transaction, { workspaceId, syncEpoch }) {
+export async function restartDownload(transaction, { workspaceId, phase, syncEpoch }) {
   await markServerRecordsStale(transaction, workspaceId);
-  await storePullState(transaction, {
-    ...createPullState(workspaceId),
-    phase: 'repeat',
-    syncEpoch,
-  });
+  await storePullState(transaction, { ...createPullState(workspaceId), phase, syncEpoch });
   transaction.reportChange('downloads', workspaceId);
 }
 
@@ -49,8 +47,9 @@ async function storePage(transaction, state, page) {
     targets.push(await listEntryTargets(transaction, workspaceId, { isAcknowledged: false }));
   }
   if (!page.hasMore) {
-    if (state.phase === 'repeat') {
-      targets.push(await finishRepeatedDownload(transaction, workspaceId));
+    const isEpochChanged = state.phase === 'restore';
+    if (isEpochChanged || state.phase === 'repeat') {
+      targets.push(await finishRepeatedDownload(transaction, workspaceId, { isEpochChanged }));
     }
     targets.push(await listEntryTargets(transaction, workspaceId, { isAcknowledged: true }));
     await deleteAcknowledgedEntries(transaction, workspaceId);

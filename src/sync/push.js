@@ -2,7 +2,7 @@ import { createInvalidItemFailure, getItemTarget } from '@fieldstone/domain';
 
 import { acknowledgeBatch, claimBatch, halveBatch } from '../database/batches.js';
 import { addFailedEntries } from '../database/failedEntries.js';
-import { listEntries, listEntryTargets, replaceEntryItems } from '../database/outbox.js';
+import { listEntries, replaceEntryItems } from '../database/outbox.js';
 import { refreshProjections } from '../database/refreshProjections.js';
 import { createFailureGroups } from './failureGroups.js';
 
@@ -54,8 +54,7 @@ async function storeResults(transaction, batch, results) {
   }
 
   // Row marks are read from the outbox; structure stores its `isPending` in the projection.
-  const targets = await listEntryTargets(transaction, workspaceId, { isAcknowledged: true });
-  const structureTargets = targets.filter((target) => target.recordType !== 'row');
+  const structureTargets = batch.entries.filter((entry) => entry.recordType !== 'row');
   await refreshProjections(transaction, workspaceId, structureTargets);
 }
 

@@ -12,8 +12,12 @@ import { getStructureRecord } from '../database/structure.js';
 import { userUpdated } from '../store/accountSlice.js';
 import { createFailureGroups } from './failureGroups.js';
 import { finishRepeatedDownload } from './lostChanges.js';
+import { restartDownload } from './pull.js';
 
-const accessEnded = { code: 'forbidden', reason: 'You no longer have access to this workspace' };
+export const accessEnded = {
+  code: 'forbidden',
+  reason: 'You no longer have access to this workspace',
+};
 
 /**
  * Adds the workspaces that the server lists and erases those that it no longer lists. No push may
@@ -56,6 +60,10 @@ export async function refreshWorkspaceList({ database, api, dispatch }, transfer
 async function registerWorkspace(transaction, workspace, state, syncEpoch) {
   if (state?.syncEpoch === syncEpoch) return;
   const workspaceId = workspace.id;
+  if (state?.syncEpoch) {
+    await restartDownload(transaction, { workspaceId, phase: 'restore', syncEpoch });
+    return;
+  }
   await storePullState(transaction, { ...(state ?? createPullState(workspaceId)), syncEpoch });
   transaction.reportChange('downloads', workspaceId);
 
@@ -72,7 +80,7 @@ async function eraseWorkspace(transaction, workspaceId, { wasRestored }) {
   if (wasRestored && workspace?.createdBy === transaction.userId && !workspace.deletedAt) {
     // The backup predates the workspace, so its creator holds the only copy.
     await markServerRecordsStale(transaction, workspaceId);
-    await finishRepeatedDownload(transaction, workspaceId);
+    await finishRepeatedDownload(transaction, workspaceId, { isEpochChanged: true });
   }
 
   const failureGroups = createFailureGroups(workspaceId);

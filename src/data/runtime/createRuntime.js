@@ -57,13 +57,13 @@ export async function createRuntime(adapters, timingOverrides) {
     await disconnect();
     // Erasing comes first: after a crash here the user is still signed in and downloads again.
     await eraseSyncedData(database);
-    const { totalCount } = await database.read(countUnsentWork);
 
     setSession(null);
     store.dispatch(signedOut(message));
     await persistor.flush();
     await accounts.deleteToken(storageId);
-    await database.close();
+    // Counted last, because a screen that closes with the session may still save its draft.
+    const [{ totalCount }] = await Promise.all([database.read(countUnsentWork), database.close()]);
     if (discardUnsent || totalCount === 0) {
       await adapters.sqlite.deleteDatabase(accounts.getDatabaseName(storageId));
     }

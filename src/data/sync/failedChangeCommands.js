@@ -1,9 +1,11 @@
-import { convertValue, findChoice, getChoiceLabelKey } from '@fieldstone/domain';
+import { convertValue, findChoice, getChoiceLabelKey, getItemTarget } from '@fieldstone/domain';
 
 import { deleteFailedEntry, getFailedEntry } from '../../database/failedEntries.js';
 import { getRows } from '../../database/rows.js';
 import { getStructureRecords } from '../../database/structure.js';
 import { enqueueItems, getSaveTimestamp } from '../../sync/enqueueItems.js';
+import { accessEnded } from '../../sync/workspaceList.js';
+import { CommandError } from '../runtime/CommandError.js';
 import { createDefinitionUpdate } from '../tables/fieldCommands.js';
 import { describeFailedEntries } from './failedChangeQueries.js';
 
@@ -17,7 +19,11 @@ export function retryFailedChange(session, { id, restoreDeleted = false }) {
   return session.database.write(async (transaction) => {
     const entry = await getFailedEntry(transaction, id);
     if (!entry) return;
-    const [{ restoreItems }] = await describeFailedEntries(transaction, [entry]);
+    const [change] = await describeFailedEntries(transaction, [entry]);
+    const { restoreItems, isWorkspaceAvailable, recordType } = change;
+    // Failing again would replace the entry's labels, which are all that is left of the workspace.
+    if (!isWorkspaceAvailable && recordType !== 'workspace') throw new CommandError(accessEnded);
+
     const items = await renewItems(session, transaction, entry);
     await deleteFailedEntry(transaction, entry);
     await enqueueItems(transaction, entry.workspaceId, [
@@ -36,7 +42,7 @@ export function discardFailedChange(session, { id }) {
 
 async function renewItems(session, reader, { workspaceId, items }) {
   const records = await getStructureRecords(reader, workspaceId);
-  const rowIds = new Set(items.map((item) => item.rowId).filter(Boolean));
+  const rowIds = new Set(items.map((item) => item.rowId ?? item.id).filter(Boolean));
   const rows = await getRows(reader, [...rowIds]);
   const serverTime = session.getServerTime();
   const lastSavesByRowId = new Map();
@@ -51,15 +57,23 @@ async function renewItems(session, reader, { workspaceId, items }) {
     return timestamp;
   }
 
-  return items.map((item) => {
-    if (item.type === 'value.set') {
-      const field = records.get(item.fieldId);
-      const data = (field && convertValue(field, item.data)) ?? item.data;
-      return { ...item, data, updatedAt: renewTimestamp(item) };
-    }
-    const field = item.type === 'field.update' && item.data.options && records.get(item.id);
-    return field ? { ...item, data: rebaseFieldUpdate(session, field, item.data) } : item;
-  });
+  /** After a restore, the user's other device may have sent the same create again. */
+  function isAlreadyCreated(item) {
+    const { action, recordId } = getItemTarget(item, workspaceId);
+    return action === 'create' && (rows.has(recordId) || records.has(recordId));
+  }
+
+  return items
+    .filter((item) => !isAlreadyCreated(item))
+    .map((item) => {
+      if (item.type === 'value.set') {
+        const field = records.get(item.fieldId);
+        const data = (field && convertValue(field, item.data)) ?? item.data;
+        return { ...item, data, updatedAt: renewTimestamp(item) };
+      }
+      const field = item.type === 'field.update' && item.data.options && records.get(item.id);
+      return field ? { ...item, data: rebaseFieldUpdate(session, field, item.data) } : item;
+    });
 }
 
 /** Applies the user's definition over another owner's, keeping the choices that the other added. */
