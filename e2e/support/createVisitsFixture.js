@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { accentColors } from '@fieldstone/domain';
 
 import { createApiUser } from './createApiUser.js';
@@ -33,9 +35,12 @@ const visitFields = [
  * Creates a workspace whose table has each kind of field and the row "North depot".
  * `member` is the user to sign in as, and `owner` acts from another device.
  */
-export async function createVisitsFixture(server, { role = 'editor', values } = {}) {
-  const owner = await createApiUser(server, { displayName: 'Marco Rossi' });
-  const member = await createApiUser(server, { displayName: 'Anna Weber' });
+export async function createVisitsFixture(server, options = {}) {
+  const { role = 'editor', values, emailDomain = 'example.com' } = options;
+  const createUser = (displayName) =>
+    createApiUser(server, { displayName, email: `user-${randomUUID()}@${emailDomain}` });
+  const owner = await createUser('Marco Rossi');
+  const member = await createUser('Anna Weber');
   const workspace = await owner.createWorkspace();
   const table = await owner.createTable(workspace, { fields: visitFields });
   const row = await owner.createRow(table, {
