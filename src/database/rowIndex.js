@@ -7,6 +7,14 @@ import { getStructureRecord, listStructureRecords } from './structure.js';
 // Bounds memory, and the time that one step holds the JavaScript thread.
 const rowsPerStep = 500;
 
+// Alphabets from Latin to Arabic, whose words are separated by spaces.
+const wordPattern = /[a-z'\u00c0-\u06ff-]{3,40}/g;
+
+/** Returns the distinct words of normalized text that a misspelled search can be corrected to. */
+export function listDictionaryWords(text) {
+  return [...new Set(text.match(wordPattern))];
+}
+
 /** Returns the name of a field's property in `row_index.comparable_values`. */
 export function getIndexKey(field) {
   return `f${field.key.toString(36)}`;
@@ -55,10 +63,17 @@ async function addToIndex(transaction, tableId, rows) {
 
   const fields = await listStructureRecords(transaction, 'field', tableId);
   const columns = fields.map((field) => ({ field, indexKey: getIndexKey(field) }));
+  const tuples = rows.map((row) => createIndexTuple(row, columns));
   await transaction.run(
     `INSERT OR REPLACE INTO row_index (table_key, created_at, id, comparable_values, search_text)
      SELECT ?, value ->> 0, value ->> 1, jsonb(value -> 2), value ->> 3 FROM json_each(?)`,
-    [table.key, JSON.stringify(rows.map((row) => createIndexTuple(row, columns)))],
+    [table.key, JSON.stringify(tuples)],
+  );
+
+  const words = listDictionaryWords(tuples.map(([, , , searchText]) => searchText).join('\n'));
+  await transaction.run(
+    'INSERT OR IGNORE INTO table_words (table_key, word) SELECT ?, value FROM json_each(?)',
+    [table.key, JSON.stringify(words)],
   );
 }
 

@@ -1,6 +1,10 @@
 import { listApplicableConditions, listApplicableSorts } from '@fieldstone/domain';
 
-import { createConditionsSql, createValueSql } from '../../database/find/conditionSql.js';
+import {
+  createConditionsSql,
+  createPredicateSql,
+  createValueSql,
+} from '../../database/find/conditionSql.js';
 import { getResult } from '../../database/find/resultCache.js';
 import { createSearchSql, listSearchWords } from '../../database/find/searchSql.js';
 import { createSortKeys } from '../../database/find/sortSql.js';
@@ -34,6 +38,8 @@ import { getRowViews } from './rowView.js';
 export async function getRowWindow(reader, query, range) {
   const fields = await listFields(reader, query.tableId);
   const { table, order, rowCount, isFuzzy } = await findSortedRows(reader, query, fields);
+  if (rowCount === 0) return { rowCount, firstIndex: 0, rows: [], isFuzzy };
+
   const firstIndex = Math.max(0, Math.min(range.firstIndex, rowCount - range.length));
   const matches = await runSql(
     reader,
@@ -124,12 +130,13 @@ function findSortedRows(reader, query, fields) {
 async function findRows(reader, query, { fields, sortKeys, values }) {
   const { tableId, search, context } = query;
   const tableFilter = await createTableFilter(reader, tableId);
-  const conditions = listApplicableConditions(listConditions(query), fields);
+  const conditions = listApplicableConditions(query.conditions ?? [], fields);
+  const groupFilter = createGroupFilter(query.group, fields);
   const conditionFilter = createConditionsSql(conditions, fields, context);
 
   function getSearchResult(terms) {
     const searchFilter = createSearchSql(terms, fields, context);
-    const filter = joinWithAnd([tableFilter, conditionFilter, searchFilter]);
+    const filter = joinWithAnd([tableFilter, groupFilter, conditionFilter, searchFilter]);
     return getResult(reader, { filter, sortKeys, values });
   }
 
@@ -149,11 +156,11 @@ async function createTableFilter(reader, tableId) {
   return table ? sql`table_key = ${table.key}` : sql`0`;
 }
 
-function listConditions({ conditions = [], group }) {
-  if (!group) return conditions;
-  const { fieldId, choiceId } = group;
-  const groupCondition = choiceId
-    ? { fieldId, operator: 'isAnyOf', value: [choiceId] }
-    : { fieldId, operator: 'isEmpty' };
-  return [groupCondition, ...conditions];
+function createGroupFilter(group, fields) {
+  if (!group) return sql`1`;
+  const field = fields.find(({ id }) => id === group.fieldId);
+  if (field?.type !== 'list') return sql`0`;
+  const { choiceId } = group;
+  const predicate = choiceId ? { kind: 'anyOf', choiceIds: [choiceId] } : { kind: 'empty' };
+  return createPredicateSql(field, predicate);
 }

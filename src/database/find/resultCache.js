@@ -13,7 +13,8 @@ import { createRawSql, joinSql, runSql, sql } from './sql.js';
  * @property {import('./sql.js').Sql[]} [values] Stored as the columns `value0`, `value1` and so on.
  *
  * @typedef {object} Result
- * @property {import('./sql.js').Sql} table Has the column `id`, and one for each value.
+ * @property {import('./sql.js').Sql} table A table or subquery with the column `id`, one
+ *   for each value, and `key0`, `key1` and so on for the sort keys.
  * @property {import('./sql.js').Sql} order The terms of its ORDER BY clause.
  * @property {number} rowCount
  */
@@ -41,18 +42,19 @@ export async function getResult(reader, selection) {
   const revision = await getIndexRevision(reader);
   const results = resultsByReader.get(reader);
   const signature = JSON.stringify(selection);
-  let result = results.get(signature);
-
-  if (!result) {
-    result = await createResult(reader, selection);
-  }
+  const isRepeated = results.has(signature);
+  const result = results.get(signature) ?? describeResult(selection);
   results.delete(signature);
   results.set(signature, result);
-  if (result.revision !== revision) {
+
+  // Finding the first page costs a third of storing every row in order, and many sorted queries,
+  // such as those of a half-typed search, are never read again.
+  const isDeferred = !isRepeated && selection.sortKeys?.length > 0;
+  if (!isDeferred && result.revision !== revision) {
     await refreshResult(reader, result, { selection, revision });
-    await evictResults(reader, results);
   }
-  return result;
+  await evictResults(reader, results);
+  return isDeferred ? getUnstoredResult(reader, result, selection) : result;
 }
 
 /** Returns a number that grows with every change to `row_index`. */
@@ -81,34 +83,45 @@ async function createChangeLog(reader) {
   }
 }
 
-async function createResult(reader, { sortKeys = [], values = [] }) {
+function describeResult({ sortKeys = [], values = [] }) {
   lastTableNumber += 1;
-  const table = createRawSql(`temp.result_${lastTableNumber}`);
-  const keyNames = sortKeys.map((_, index) => `key${index}`);
-  const valueNames = values.map((_, index) => `value${index}`);
-  const keyTerms = sortKeys.map(
-    (key, index) => keyNames[index] + (key.isDescending ? ' DESC' : ''),
-  );
-  const columns = createRawSql([...keyNames, 'created_at', 'id', ...valueNames].join(', '));
-  const order = createRawSql([...keyTerms, 'created_at', 'id'].join(', '));
-  await runSql(
-    reader,
-    sql`CREATE TABLE ${table} (${columns}, PRIMARY KEY (${order})) WITHOUT ROWID`,
-  );
-  return { table, order, rowCount: 0, revision: -Infinity };
+  const createColumn = (name, expression) => ({ name, expression });
+  const orderTerms = sortKeys.map((key, index) => `key${index}${key.isDescending ? ' DESC' : ''}`);
+  const columns = [
+    ...sortKeys.map((key, index) => createColumn(`key${index}`, key.expression)),
+    createColumn('created_at', sql`created_at`),
+    createColumn('id', sql`id`),
+    ...values.map((value, index) => createColumn(`value${index}`, value)),
+  ];
+  return {
+    table: createRawSql(`temp.result_${lastTableNumber}`),
+    order: createRawSql([...orderTerms, 'created_at', 'id'].join(', ')),
+    columnNames: createRawSql(columns.map((column) => column.name).join(', ')),
+    projection: joinSql(
+      columns.map(({ name, expression }) => sql`${expression} AS ${createRawSql(name)}`),
+      ', ',
+    ),
+    rowCount: 0,
+    revision: -Infinity,
+  };
 }
 
-async function refreshResult(reader, result, { selection, revision }) {
-  const { table } = result;
-  const { filter, sortKeys = [], values = [] } = selection;
-  const keys = sortKeys.map((key) => key.expression);
-  const columns = joinSql([...keys, sql`created_at, id`, ...values], ', ');
+async function getUnstoredResult(reader, { order, projection }, { filter }) {
+  const table = sql`(SELECT ${projection} FROM row_index WHERE ${filter})`;
+  return { table, order, rowCount: await countRows(reader, table) };
+}
 
+async function refreshResult(reader, result, { selection: { filter }, revision }) {
+  const { table, order, columnNames, projection } = result;
   if (revision - result.revision > changeLogLength) {
-    await runSql(reader, sql`DELETE FROM ${table}`);
+    await runSql(reader, sql`DROP TABLE IF EXISTS ${table}`);
     await runSql(
       reader,
-      sql`INSERT INTO ${table} SELECT ${columns} FROM row_index WHERE ${filter}`,
+      sql`CREATE TABLE ${table} (${columnNames}, PRIMARY KEY (${order})) WITHOUT ROWID`,
+    );
+    await runSql(
+      reader,
+      sql`INSERT INTO ${table} SELECT ${projection} FROM row_index WHERE ${filter}`,
     );
   } else {
     const changedIds = sql`
@@ -117,12 +130,16 @@ async function refreshResult(reader, result, { selection, revision }) {
     // CROSS JOIN makes SQLite look up the changed rows instead of scanning their table.
     await runSql(
       reader,
-      sql`INSERT INTO ${table} SELECT ${columns}
+      sql`INSERT INTO ${table} SELECT ${projection}
           FROM (${changedIds}) CROSS JOIN row_index ON id = row_id WHERE ${filter}`,
     );
   }
+  Object.assign(result, { rowCount: await countRows(reader, table), revision });
+}
+
+async function countRows(reader, table) {
   const [{ rowCount }] = await runSql(reader, sql`SELECT count(*) AS rowCount FROM ${table}`);
-  Object.assign(result, { rowCount, revision });
+  return rowCount;
 }
 
 async function evictResults(reader, results) {
@@ -132,6 +149,6 @@ async function evictResults(reader, results) {
     if (!isOverLimit || results.size <= minimumResultCount) return;
     results.delete(signature);
     storedRowCount -= result.rowCount;
-    await runSql(reader, sql`DROP TABLE ${result.table}`);
+    await runSql(reader, sql`DROP TABLE IF EXISTS ${result.table}`);
   }
 }

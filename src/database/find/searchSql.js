@@ -35,19 +35,15 @@ export function createWordSql(word, fields, { decimalSeparator }) {
   const numberFields = fields.filter((field) => field.type === 'number');
   const listFields = fields.filter((field) => field.type === 'list');
   return joinWithOr([
-    createGlobSql(escapeGlob(word)),
+    createTextSql(word),
     ...createNumberTests(word, numberFields, decimalSeparator),
     ...listFields.flatMap((field) => createChoiceTests(word, field)),
   ]);
 }
 
-/** Tests whether a row's text contains `pattern`. GLOB scans faster than `instr`. */
-export function createGlobSql(pattern) {
-  return sql`search_text GLOB ${`*${pattern}*`}`;
-}
-
-export function escapeGlob(text) {
-  return text.replace(/[*?[]/g, '[$&]');
+// GLOB scans faster than instr. Brackets make its wildcard characters literal.
+function createTextSql(text) {
+  return sql`search_text GLOB ${`*${text.replace(/[*?[]/g, '[$&]')}*`}`;
 }
 
 // Labels are resolved here and not stored in the index, so renaming a choice rewrites no row.
@@ -70,10 +66,10 @@ function createNumberTests(word, numberFields, decimalSeparator) {
     const digits = removeNumberFormatting(numberText, decimalSeparator);
     const { decimals } = field.options;
     if (!Number.isInteger(decimals)) {
-      return digits === word ? [] : [sql`instr(${value}, ${digits}) > 0`];
+      return digits === word ? [] : [createTextSql(digits)];
     }
     const roundedText = sql`format(${`%.${decimals}f`}, ${value})`;
-    return [sql`(${value} IS NOT NULL AND instr(${roundedText}, ${digits}) > 0)`];
+    return [sql`(instr(${roundedText}, ${digits}) > 0 AND ${value} IS NOT NULL)`];
   });
 }
 

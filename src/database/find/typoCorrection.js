@@ -1,25 +1,23 @@
 import { normalizeSearchText } from '@fieldstone/domain';
 import Fuse from 'fuse.js';
 
+import { listDictionaryWords } from '../rowIndex.js';
 import { getIndexRevision } from './resultCache.js';
-import { createGlobSql, createWordSql } from './searchSql.js';
-import { createRawSql, joinSql, joinWithOr, runSql, sql } from './sql.js';
+import { createWordSql } from './searchSql.js';
+import { joinSql, joinWithOr, runSql, sql } from './sql.js';
 
 /**
- * fuse.js is too slow to search a table, so it corrects words instead. SQL collects the text of a
- * few rows that nearly contain a misspelled word, fuse.js picks the closest words in that text,
- * and the ordinary search then finds every row that has them.
+ * fuse.js is too slow to search a table, so it corrects words instead. SQL narrows the table's
+ * dictionary to a few candidates, fuse.js picks the closest of those and of the choice labels, and
+ * the ordinary search then finds every row that has one of them.
  */
 
-// Shorter words are one edit away from too many others, and a near miss of a number or a code is
-// a different thing rather than a typo.
-const correctableWordPattern = /^[\p{L}'-]{4,32}$/u;
-const wordSeparatorPattern = /[^\p{L}\p{N}'-]+/u;
+// A shorter word is one edit away from too many others.
+const minimumWordLength = 4;
 const lengthForTwoTypos = 8;
 const maximumMisspelledWordCount = 3;
-const candidateRowCount = 50;
-const candidateWordCount = 300;
-const correctionCount = 5;
+const candidateCount = 100;
+const correctionCount = 8;
 
 const lastCorrectionsByReader = new WeakMap();
 
@@ -30,7 +28,7 @@ const lastCorrectionsByReader = new WeakMap();
  * @param {{ tableFilter: import('./sql.js').Sql, fields: object[], context: object }} scope
  */
 export async function correctSearchWords(reader, words, scope) {
-  if (!words.some((word) => correctableWordPattern.test(word))) return null;
+  if (!words.some(isCorrectable)) return null;
 
   // The window, its summary and every column of a board ask for the same words.
   const { tableFilter, fields } = scope;
@@ -45,7 +43,7 @@ async function findTerms(reader, words, scope) {
   const terms = [];
   let misspelledWordCount = 0;
   for (const word of words) {
-    if (!correctableWordPattern.test(word) || (await isWordInTable(reader, word, scope))) {
+    if (!isCorrectable(word) || (await isWordInTable(reader, word, scope))) {
       terms.push([word]);
       continue;
     }
@@ -58,27 +56,36 @@ async function findTerms(reader, words, scope) {
   return misspelledWordCount === 0 ? null : terms;
 }
 
+// A near miss of a number or a code is another thing rather than a typo.
+function isCorrectable(word) {
+  return word.length >= minimumWordLength && listDictionaryWords(word)[0] === word;
+}
+
 async function isWordInTable(reader, word, { tableFilter, fields, context }) {
-  const wordFilter = createWordSql(word, fields, context);
-  const rows = await runSql(
-    reader,
-    sql`SELECT 1 FROM row_index WHERE ${tableFilter} AND ${wordFilter} LIMIT 1`,
-  );
-  return rows.length > 0;
+  async function hasMatch(table, filter) {
+    const query = sql`SELECT 1 FROM ${table} WHERE ${tableFilter} AND ${filter} LIMIT 1`;
+    return (await runSql(reader, query)).length > 0;
+  }
+
+  const isInDictionary =
+    listFieldWords(fields).some((fieldWord) => fieldWord.includes(word)) ||
+    (await hasMatch(sql`table_words`, createGlobSql(word)));
+  // The dictionary also has words that were since edited away.
+  return isInDictionary && hasMatch(sql`row_index`, createWordSql(word, fields, context));
 }
 
 async function findCorrections(reader, word, { tableFilter, fields }) {
-  const labels = fields
-    .flatMap((field) => field.options.choices ?? [])
-    .map((choice) => normalizeSearchText(choice.label));
-
   async function searchCandidates(clauses, typoCount) {
     const rows = await runSql(
       reader,
-      sql`SELECT search_text AS text FROM row_index WHERE ${tableFilter} AND ${clauses}
-          LIMIT ${createRawSql(String(candidateRowCount))}`,
+      sql`SELECT word FROM table_words WHERE ${tableFilter} AND ${clauses} LIMIT ${candidateCount}`,
     );
-    return listClosestWords(word, [...labels, ...rows.map((row) => row.text)], typoCount);
+    const pieces = [...splitWord(word, typoCount + 1), ...listTranspositions(word)];
+    const fieldWords = listFieldWords(fields)
+      .filter((fieldWord) => pieces.some((piece) => fieldWord.includes(piece)))
+      .slice(0, candidateCount);
+    const candidates = [...fieldWords, ...rows.map((row) => row.word)];
+    return listClosestWords(word, candidates, typoCount);
   }
 
   const corrections = await searchCandidates(createOneTypoSql(word), 1);
@@ -86,19 +93,38 @@ async function findCorrections(reader, word, { tableFilter, fields }) {
   return searchCandidates(createTwoTypoSql(word), 2);
 }
 
-/** Matches text that is one edit from `word`. Such text has an intact half, which is tested first. */
-function createOneTypoSql(word) {
-  const [head, tail] = splitWord(word, 2);
-  const anyGlob = (patterns) => joinWithOr([...new Set(patterns)].map(createGlobSql));
-  return joinWithOr([
-    sql`${createGlobSql(head)} AND ${anyGlob(listEditPatterns(tail).map((edit) => head + edit))}`,
-    sql`${createGlobSql(tail)} AND ${anyGlob(listEditPatterns(head).map((edit) => edit + tail))}`,
-    createGlobSql(transposeLetters(word, head.length - 1)),
-    createGlobSql(`${head}?${tail}`),
+/** Returns the words that rows show but do not hold: choice labels and units. */
+function listFieldWords(fields) {
+  const texts = fields.flatMap(({ options: { choices, unit } }) => [
+    ...(choices ?? []).map((choice) => choice.label),
+    unit ?? '',
   ]);
+  return listDictionaryWords(normalizeSearchText(texts.join('\n')));
 }
 
-/** Matches text with an intact third of `word`, and puts the most shared trigrams first. */
+// A correctable word has none of GLOB's wildcard characters.
+function createGlobSql(pattern) {
+  return sql`word GLOB ${`*${pattern}*`}`;
+}
+
+/**
+ * Matches words that are one edit from `word`, the most similar in length first. The edit leaves
+ * one half intact, which is tested before the many patterns for the other half.
+ */
+function createOneTypoSql(word) {
+  const [head, tail] = splitWord(word, 2);
+  const matchAny = (patterns) => joinWithOr([...new Set(patterns)].map(createGlobSql));
+  const tailEdits = [...listEditPatterns(tail), `?${tail}`].map((edit) => head + edit);
+  const headEdits = listEditPatterns(head).map((edit) => edit + tail);
+  const filter = joinWithOr([
+    sql`${createGlobSql(head)} AND ${matchAny(tailEdits)}`,
+    sql`${createGlobSql(tail)} AND ${matchAny(headEdits)}`,
+    createGlobSql(transposeLetters(word, head.length - 1)),
+  ]);
+  return sql`${filter} ORDER BY abs(length(word) - ${word.length})`;
+}
+
+/** Matches words with an intact third of `word`, and puts the most shared trigrams first. */
 function createTwoTypoSql(word) {
   const trigrams = [...word.slice(2)].map((_, index) => word.slice(index, index + 3));
   const trigramTests = trigrams.map((trigram) => sql`(${createGlobSql(trigram)})`);
@@ -118,26 +144,24 @@ function listEditPatterns(text) {
   });
 }
 
-function listClosestWords(word, texts, typoCount) {
-  // fuse.js counts a transposition as two errors, so those spellings are searched for separately.
-  const transpositions = [...word.slice(1)].map((_, index) => transposeLetters(word, index));
-  const pieces = [...splitWord(word, typoCount + 1), ...transpositions];
-  const candidates = [...new Set(texts.flatMap((text) => text.split(wordSeparatorPattern)))]
-    .filter((candidate) => pieces.some((piece) => candidate.includes(piece)))
-    .slice(0, candidateWordCount);
-
+function listClosestWords(word, candidates, typoCount) {
   const searchWithin = (pattern, errorCount) =>
     new Fuse(candidates, { threshold: errorCount / word.length, ignoreLocation: true })
       .search(pattern)
       .map((match) => match.item);
+  // fuse.js counts a transposition as two errors, so those spellings are searched for separately.
   const matches = [
-    ...transpositions.flatMap((transposition) => searchWithin(transposition, typoCount - 1)),
+    ...listTranspositions(word).flatMap((spelling) => searchWithin(spelling, typoCount - 1)),
     ...searchWithin(word, typoCount),
-  ];
+  ].filter((match) => !match.includes(word));
 
   // A word that merely contains a near match counts only if no whole word is near.
   const wholeWords = matches.filter((match) => Math.abs(match.length - word.length) <= typoCount);
   return [...new Set(wholeWords.length > 0 ? wholeWords : matches)].slice(0, correctionCount);
+}
+
+function listTranspositions(word) {
+  return [...word.slice(1)].map((_, index) => transposeLetters(word, index));
 }
 
 function splitWord(word, pieceCount) {
