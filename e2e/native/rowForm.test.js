@@ -102,6 +102,18 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Site')).toHaveDisplayValue('Hilltop reservoir');
   });
 
+  test('input after a restored draft was undone is not called restored', async () => {
+    const { pressButton, enterText, restartOnTable } = await openVisitRow(server);
+    await enterText('Meter reading', '130');
+    await restartOnTable();
+    await pressButton('North depot');
+    await enterText('Meter reading', '120');
+
+    await enterText('Notes', 'Drain cleared');
+
+    expect(screen.queryByText('Draft restored')).toBeNull();
+  });
+
   test('discarding a restored draft shows the saved value', async () => {
     const { pressButton, enterText, restartOnTable } = await openVisitRow(server);
     await enterText('Meter reading', '12..5');

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { getChangeReason, getChangeTitle } from '../../components/sync/describeFailedChange.js';
 import { useFailedChangeActions } from '../../components/sync/useFailedChangeActions.js';
 import { AppText, Button } from '../../components/ui/index.js';
+import { ReadableValue } from '../../components/values/ReadableValue.js';
 import { createStyles } from '../../theme/index.js';
-import { ReadableValue } from './ReadableValue.js';
 
 const previewLineCount = 6;
 

@@ -4,11 +4,11 @@ import { FieldInput } from '../../components/inputs/FieldInput.js';
 import { FormField } from '../../components/ui/index.js';
 import { getFieldTypeIcon } from '../../components/values/fieldTypeIcons.js';
 import { useValueFormatter } from '../../components/values/formatValue.js';
+import { ReadableValue } from '../../components/values/ReadableValue.js';
 import { SyncMark } from '../../components/values/SyncMark.js';
 import { createStyles } from '../../theme/index.js';
 import { FailedChangeNote } from './FailedChangeNote.js';
 import { FailedMarkButton } from './FailedMarkButton.js';
-import { ReadableValue } from './ReadableValue.js';
 import { getFieldError, hasRemoteChange } from './rowEdits.js';
 
 const hintValueLength = 60;

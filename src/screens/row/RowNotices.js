@@ -3,6 +3,13 @@ import { FailedChangeNote } from './FailedChangeNote.js';
 import { describeMissingRow } from './MissingRow.js';
 import { OrphanedEdits } from './OrphanedEdits.js';
 
+const discardQuestion = {
+  title: 'Discard what you entered?',
+  message: 'It isn’t saved anywhere and can’t be brought back.',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+};
+
 function describeOrphanedEdits(source, form) {
   if (form.isEditable) {
     return {
@@ -15,34 +22,21 @@ function describeOrphanedEdits(source, form) {
   return { title, message };
 }
 
-function RestoredDraftNotice({ onDiscard }) {
-  const confirm = useConfirm();
-
-  async function confirmDiscard() {
-    const isConfirmed = await confirm({
-      title: 'Discard this draft?',
-      message: 'What you entered and haven’t saved can’t be brought back.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) onDiscard();
-  }
-
-  return (
-    <Banner
-      icon="history"
-      title="Draft restored"
-      message="These changes weren’t saved last time."
-      actions={[{ label: 'Discard draft', onPress: confirmDiscard }]}
-    />
-  );
-}
-
 /** What the user has to know about the whole row, shown above its fields. */
 export function RowNotices({ source, form, isDeleted }) {
+  const confirm = useConfirm();
   const changesWithoutField = source.failedChanges.filter(
     (change) => !source.fields.some((field) => field.id === change.fieldId),
   );
+
+  async function discardDraft() {
+    if (await confirm(discardQuestion)) form.discardDraft();
+  }
+
+  async function discardOrphanedEdits() {
+    if (await confirm(discardQuestion)) form.discardEdits(form.orphanedEdits);
+  }
+
   return (
     <>
       {isDeleted && form.hasChanges && (
@@ -53,12 +47,19 @@ export function RowNotices({ source, form, isDeleted }) {
           message="Your changes are still here. Saving restores the row for everyone."
         />
       )}
-      {form.isRestored && form.hasChanges && <RestoredDraftNotice onDiscard={form.discardDraft} />}
+      {form.isRestored && form.hasChanges && (
+        <Banner
+          icon="history"
+          title="Draft restored"
+          message="These changes weren’t saved last time."
+          actions={[{ label: 'Discard draft', onPress: discardDraft }]}
+        />
+      )}
       {form.orphanedEdits.length > 0 && (
         <OrphanedEdits
           {...describeOrphanedEdits(source, form)}
           edits={form.orphanedEdits}
-          onDiscard={() => form.discardEdits(form.orphanedEdits)}
+          onDiscard={discardOrphanedEdits}
         />
       )}
       {form.draftError && (

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useDraftStore } from '../../data/drafts/draftHooks.js';
 import {
   applyInput,
@@ -39,7 +39,9 @@ export function useRowForm(source, initialValues) {
   const updateEdits = useCallback(
     (update) => {
       const edits = update(store.getState().data?.edits ?? noEdits);
-      store.setData(Object.keys(edits).length > 0 ? { edits, presetValues } : null);
+      const hasEdits = Object.keys(edits).length > 0;
+      store.setData(hasEdits ? { edits, presetValues } : null);
+      if (!hasEdits) setIsRestored(false);
     },
     [store, presetValues],
   );
@@ -82,6 +84,12 @@ export function useRowForm(source, initialValues) {
     setIsRestored(false);
     setDiscardCount((count) => count + 1);
   }
+
+  // A draft can hold no change, as when a colleague has entered the same value.
+  const discardUnchangedDraft = useEffectEvent(() => {
+    if (!getSnapshot().hasUnsavedInput) store.setData(null);
+  });
+  useEffect(() => () => discardUnchangedDraft(), []);
 
   return {
     ...getSnapshot(),

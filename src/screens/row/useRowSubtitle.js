@@ -1,13 +1,11 @@
 import { formatRecentTime } from '../../components/format/formatRecentTime.js';
 import { useTimeContext } from '../../components/format/useTimeContext.js';
 import { useAccount } from '../../data/account/accountHooks.js';
-import { useMembers } from '../../data/members/memberHooks.js';
 import { getMemberName } from '../../data/members/memberQueries.js';
 
 /** Returns text such as "Visits · Edited by Marco Rossi · 09:31". */
-export function useRowSubtitle({ workspaceId, table, row, canWrite }, { hasTableName }) {
+export function useRowSubtitle({ table, members, row, canWrite }, { hasTableName }) {
   const { user } = useAccount();
-  const { data: members = [] } = useMembers(workspaceId);
   const timeContext = useTimeContext();
   if (!row) return table?.name;
 

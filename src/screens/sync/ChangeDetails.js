@@ -6,7 +6,7 @@ import {
 } from '../../components/sync/describeFailedChange.js';
 import { AppText } from '../../components/ui/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
-import { ReadableValue } from '../row/ReadableValue.js';
+import { ReadableValue } from '../../components/values/ReadableValue.js';
 
 const maximumLineCount = 6;
 const maximumValueCount = 6;

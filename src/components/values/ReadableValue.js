@@ -1,7 +1,7 @@
 import { isEmptyValue } from '@fieldstone/domain';
-import { AppText } from '../../components/ui/index.js';
-import { useValueFormatter } from '../../components/values/formatValue.js';
-import { ValueDisplay } from '../../components/values/ValueDisplay.js';
+import { AppText } from '../ui/index.js';
+import { useValueFormatter } from './formatValue.js';
+import { ValueDisplay } from './ValueDisplay.js';
 
 /** A value outside the grid: selectable, and with a word where the grid leaves the cell blank. */
 export function ReadableValue({ field, data, variant = 'body', numberOfLines }) {
