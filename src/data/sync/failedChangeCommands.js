@@ -40,7 +40,8 @@ export function discardFailedChange(session, { id }) {
   });
 }
 
-async function renewItems(session, reader, { workspaceId, items }) {
+/** Returns the entry's items as an edit made now, fitted to the current fields. */
+export async function renewItems(session, reader, { workspaceId, items }) {
   const records = await getStructureRecords(reader, workspaceId);
   const rowIds = new Set(items.map((item) => item.rowId ?? item.id).filter(Boolean));
   const rows = await getRows(reader, [...rowIds]);
