@@ -9,10 +9,20 @@ import { createInterface } from 'node:readline';
  * @param {object} [options]
  * @param {boolean} [options.seed] Adds the demo organization.
  * @param {boolean} [options.openSignUp] Lets any address sign in and create workspaces.
- * @returns {Promise<{ url: string, inboxUrl: string, databaseUrl: string, stop: Function }>}
+ * @param {boolean} [options.validateResponses] Checks every response against openapi.yaml.
+ * @returns {Promise<{ url: string, inboxUrl: string, databaseUrl: string, processId: number,
+ *   stop: Function }>}
  */
-export async function startServer({ seed = false, openSignUp = true } = {}) {
-  const flags = ['--validate-responses', seed && '--seed', openSignUp && '--open-sign-up'];
+export async function startServer({
+  seed = false,
+  openSignUp = true,
+  validateResponses = true,
+} = {}) {
+  const flags = [
+    validateResponses && '--validate-responses',
+    seed && '--seed',
+    openSignUp && '--open-sign-up',
+  ];
   const child = spawn(process.execPath, ['server/dev/temporaryMain.js', ...flags.filter(Boolean)], {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
@@ -27,6 +37,7 @@ export async function startServer({ seed = false, openSignUp = true } = {}) {
 
   return {
     ...JSON.parse(readyLine),
+    processId: child.pid,
     async stop() {
       child.kill('SIGTERM');
       await exit;
