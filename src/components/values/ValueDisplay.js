@@ -41,7 +41,7 @@ function ChoicePills({ field, data, numberOfLines }) {
 }
 
 function CheckMark() {
-  return <Icon name="check-bold" color="success" accessibilityLabel="Yes" />;
+  return <Icon name="checkbox-marked" color="success" accessibilityLabel="Yes" />;
 }
 
 const renderersByFieldType = {

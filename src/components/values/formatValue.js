@@ -17,9 +17,10 @@ function getIntlFormatter(formatterName, languageTag, options) {
 
 function formatNumber({ options: { decimals, unit } }, data, { languageTag }) {
   // 15 significant digits hide the rounding error of a sum such as 0.1 + 0.2.
+  // A safe integer has no such error, and can have 16.
   const digitOptions = Number.isInteger(decimals)
     ? { minimumFractionDigits: decimals, maximumFractionDigits: decimals }
-    : { maximumSignificantDigits: 15 };
+    : { maximumSignificantDigits: Number.isSafeInteger(data) ? 16 : 15 };
   const text = getIntlFormatter('NumberFormat', languageTag, digitOptions).format(data);
   return unit ? `${text} ${unit}` : text;
 }

@@ -4,6 +4,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { FilterChips } from '../../components/find/FilterChips.js';
 import { Banner, ErrorState } from '../../components/ui/index.js';
 import { useRowSummary } from '../../data/rows/rowQueryHooks.js';
+import { useAddedRow } from '../../data/rows/useAddedRow.js';
 import { useRowWindow } from '../../data/rows/useRowWindow.js';
 import { getErrorMessage } from '../../data/runtime/CommandError.js';
 import { useTableView } from '../../data/views/viewHooks.js';
@@ -43,6 +44,7 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
   );
   const rowWindow = useRowWindow(query);
   const { data: summary } = useRowSummary(query);
+  const addedRow = useAddedRow(query);
   const selection = useRowSelection({ isAllowed: canWrite });
 
   const hasRows = rowWindow.rowCount > 0;
@@ -98,7 +100,7 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
     const selectRow = selection.isActive ? toggleRow : (row) => startSelection([row.id]);
     return (
       <Grid
-        {...{ fields, view, rowWindow, summary }}
+        {...{ fields, view, rowWindow, summary, addedRow }}
         scrollResetKey={JSON.stringify(query)}
         openRowId={rowDetail.rowId}
         checkedRowIds={selection.rowIds}

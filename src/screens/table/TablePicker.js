@@ -1,10 +1,11 @@
 import { formatCount } from '../../components/format/formatCount.js';
 import { ActionMenu, AppText, Icon, Touchable } from '../../components/ui/index.js';
 import { useTableRowCounts } from '../../data/rows/rowQueryHooks.js';
-import { createStyles } from '../../theme/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 
 /** The phone's screen title: the open table's name, which lists the workspace's tables. */
 export function TablePicker({ workspace, tables, table, onOpenTable, onNewTable }) {
+  const { spacing } = useTheme();
   const styles = useStyles();
   const { data: rowCounts } = useTableRowCounts(workspace.id);
   const tableActions = tables.map(({ id, name }) => ({
@@ -25,7 +26,7 @@ export function TablePicker({ workspace, tables, table, onOpenTable, onNewTable 
       renderAnchor={(openMenu) => (
         <Touchable
           accessibilityLabel={`${table.name}, choose a table`}
-          hitSlop={styles.touchExtension}
+          hitSlop={{ top: spacing.md, right: spacing.md }}
           onPress={openMenu}
           style={styles.title}
         >
@@ -45,7 +46,6 @@ export function TablePicker({ workspace, tables, table, onOpenTable, onNewTable 
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  touchExtension: { top: spacing.md, right: spacing.md },
   title: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

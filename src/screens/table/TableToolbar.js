@@ -6,6 +6,7 @@ import { SortButton } from '../../components/find/SortButton.js';
 import { formatCount } from '../../components/format/formatCount.js';
 import { ActionMenu, Button, IconButton, SearchField } from '../../components/ui/index.js';
 import { createStyles, useLayout } from '../../theme/index.js';
+import { ViewOnlyPill } from './ViewOnlyPill.js';
 
 const labelledMinimumWidth = 820;
 
@@ -52,6 +53,7 @@ export function TableToolbar({
           )}
         />
       )}
+      {!isCompact && !onNewRow && <ViewOnlyPill />}
       {!isCompact &&
         onNewRow &&
         (isLabelShown ? (

@@ -28,6 +28,7 @@ import {
 import { TableTabs } from './TableTabs.js';
 import { useOpenTable } from './useOpenTable.js';
 import { useRowDetail } from './useRowDetail.js';
+import { ViewOnlyPill } from './ViewOnlyPill.js';
 
 /** A workspace's Tables tab. The route's `tableId` and `rowId` are optional. */
 export function TablesScreen() {
@@ -113,13 +114,15 @@ export function TablesScreen() {
   const tablePicker = workspace && table && (
     <TablePicker {...{ workspace, tables, table, onOpenTable, onNewTable }} />
   );
-  const newRowButton = isTableUsable && canWriteRows(workspace.role) && !detail && (
+  const newRowAction = canWriteRows(workspace?.role) ? (
     <IconButton
       icon="plus"
       variant="round"
       accessibilityLabel="New row"
       onPress={() => rowDetail.openNewRow()}
     />
+  ) : (
+    <ViewOnlyPill />
   );
 
   return (
@@ -127,7 +130,7 @@ export function TablesScreen() {
       workspaceId={workspaceId}
       activeTab="tables"
       compactTitle={tablePicker || undefined}
-      compactActions={newRowButton || undefined}
+      compactActions={isTableUsable && !detail && newRowAction}
     >
       <SplitPane list={panel} detail={detail || null} onCloseDetail={rowDetail.requestClose} />
       {cellEditing.cell && (

@@ -1,16 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { createStyles, useTheme } from '../../../theme/index.js';
+import { createStyles, useLayout, useTheme } from '../../../theme/index.js';
 import { useStableCallback } from '../useStableCallback.js';
 import { GridFooter } from './GridFooter.js';
 import { GridHeader } from './GridHeader.js';
-import { rowsPerSection } from './gridLayout.js';
+import { getRowHeight, rowsPerSection } from './gridLayout.js';
 import { FrozenRow, ScrollingRow } from './GridRow.js';
 import { ResizeGuide } from './ResizeHandle.js';
 import { SectionPager } from './SectionPager.js';
 import { useGridViewport } from './useGridViewport.js';
+import { useRowScroll } from './useRowScroll.js';
 
 function FrozenEdgeShadow({ left, scrollX }) {
   const styles = useStyles();
@@ -34,6 +35,7 @@ export function Grid({
   rowWindow,
   summary,
   scrollResetKey,
+  addedRow,
   openRowId,
   checkedRowIds,
   onViewChange,
@@ -45,17 +47,18 @@ export function Grid({
   const { spacing } = useTheme();
   const styles = useStyles();
   const bodyRef = useRef(null);
-  const scrollRef = useRef(null);
   const guideX = useSharedValue(null);
 
-  const [section, setSection] = useState({ scrollResetKey, firstIndex: 0 });
-  const isSectionCurrent =
-    section.scrollResetKey === scrollResetKey && section.firstIndex < rowWindow.rowCount;
-  const firstIndex = isSectionCurrent ? section.firstIndex : 0;
-  const rowCount = Math.min(rowWindow.rowCount - firstIndex, rowsPerSection);
-
-  const viewport = useGridViewport({ fields, view, rowCount });
-  const { rowHeight, rowIndexes, frozenColumn, mountedColumns, contentWidth, scrollX } = viewport;
+  const rowHeight = getRowHeight(useLayout().fontScale);
+  const { rowCount } = rowWindow;
+  const { scrollRef, firstIndex, sectionRowCount, scrollToIndex } = useRowScroll({
+    rowCount,
+    rowHeight,
+    scrollResetKey,
+    addedRow,
+  });
+  const viewport = useGridViewport({ fields, view, rowHeight, rowCount: sectionRowCount });
+  const { rowIndexes, frozenColumn, mountedColumns, contentWidth, scrollX } = viewport;
 
   const { setVisibleRange } = rowWindow;
   const firstMountedIndex = firstIndex + (rowIndexes[0] ?? 0);
@@ -63,10 +66,6 @@ export function Grid({
   useEffect(() => {
     setVisibleRange(firstMountedIndex, lastMountedIndex);
   }, [setVisibleRange, firstMountedIndex, lastMountedIndex]);
-
-  useEffect(() => {
-    scrollRef.current.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey, firstIndex]);
 
   const pressRow = useStableCallback(onPressRow);
   const longPressRow = useStableCallback(onLongPressRow);
@@ -111,12 +110,12 @@ export function Grid({
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
           onScroll={viewport.onVerticalScroll}
-          contentContainerStyle={[styles.content, { minHeight: rowCount * rowHeight }]}
+          contentContainerStyle={[styles.content, { minHeight: sectionRowCount * rowHeight }]}
         >
           <View style={{ width: frozenColumn.width }}>
             {mountedRows.map((rowProps) => (
               <FrozenRow
-                key={rowProps.index}
+                key={viewport.getRowKey(rowProps.index)}
                 {...rowProps}
                 column={frozenColumn}
                 fields={fields}
@@ -140,7 +139,7 @@ export function Grid({
           >
             {mountedRows.map((rowProps) => (
               <ScrollingRow
-                key={rowProps.index}
+                key={viewport.getRowKey(rowProps.index)}
                 {...rowProps}
                 columns={mountedColumns}
                 titleField={frozenColumn.field}
@@ -152,12 +151,8 @@ export function Grid({
         <FrozenEdgeShadow left={frozenColumn.width} scrollX={scrollX} />
       </View>
       <GridFooter {...bandProps} summary={summary} height={rowHeight - spacing.sm} />
-      {rowWindow.rowCount > rowsPerSection && (
-        <SectionPager
-          firstIndex={firstIndex}
-          rowCount={rowWindow.rowCount}
-          onChange={(index) => setSection({ scrollResetKey, firstIndex: index })}
-        />
+      {rowCount > rowsPerSection && (
+        <SectionPager firstIndex={firstIndex} rowCount={rowCount} onChange={scrollToIndex} />
       )}
       <ResizeGuide guideX={guideX} />
     </View>
@@ -171,8 +166,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: spacing.xs,
-    backgroundColor: colors.pressed,
+    width: spacing.md,
+    boxShadow: `inset 8px 0 8px -10px ${colors.backdrop}`,
     pointerEvents: 'none',
   },
 }));

@@ -17,6 +17,7 @@ import { useCellStyles } from './useCellStyles.js';
 // scroll view. `row` is undefined while it loads.
 
 const incompleteLabel = 'Missing a required value';
+const requiredLabel = 'Required';
 const untitledLabel = 'Untitled';
 const maximumSpokenLength = 200;
 
@@ -56,6 +57,17 @@ function LoadingCell({ column: { left, width } }) {
       <View style={styles.placeholder} />
     </View>
   );
+}
+
+function EmptyValue({ field }) {
+  if (field.required) {
+    return (
+      <AppText variant="metadata" color="warning" numberOfLines={1}>
+        {requiredLabel}
+      </AppText>
+    );
+  }
+  return field.type === 'checkbox' && <Icon name="checkbox-blank-outline" color="border" />;
 }
 
 /** `isChecked` is undefined unless rows are being selected. */
@@ -139,9 +151,8 @@ const ValueCell = memo(function ValueCell({ row, index, column, rowTitle, onPres
   const data = row.values[field.id];
   const spokenValue = useSpokenValue(field, row);
   const syncState = getValueSyncState(row, field.id);
-  const isMissing = field.required && isEmptyValue(data);
   const isEndAligned = field.type === 'number';
-  const emptyText = isMissing ? 'Required' : 'Empty';
+  const emptyText = field.required ? requiredLabel : 'Empty';
 
   return (
     <Touchable
@@ -154,10 +165,8 @@ const ValueCell = memo(function ValueCell({ row, index, column, rowTitle, onPres
     >
       {isEndAligned && <SyncMark state={syncState} />}
       <View style={[cellStyles.content, isEndAligned && cellStyles.endAligned]}>
-        {isMissing ? (
-          <AppText variant="metadata" color="warning" numberOfLines={1}>
-            {emptyText}
-          </AppText>
+        {isEmptyValue(data) ? (
+          <EmptyValue field={field} />
         ) : (
           <ValueDisplay field={field} data={data} numberOfLines={1} />
         )}

@@ -16,13 +16,12 @@ const handleWidth = 32;
  */
 export function ResizeHandle({ column, edgeX, scrollX, guideX, onResize }) {
   const styles = useStyles();
-  const { field, left, width, minimumWidth, maximumWidth } = column;
+  const { left, width, minimumWidth, maximumWidth } = column;
   const draggedWidth = useSharedValue(width);
   const isDragging = useSharedValue(false);
   const gripStyle = useAnimatedStyle(() => ({ opacity: isDragging.get() ? 0 : 1 }));
 
   const dragGesture = Gesture.Pan()
-    .withTestId(`resize-${field.id}`)
     .activeOffsetX([-4, 4])
     .onUpdate(({ translationX }) => {
       const newWidth = Math.max(minimumWidth, Math.min(width + translationX, maximumWidth));
@@ -40,11 +39,7 @@ export function ResizeHandle({ column, edgeX, scrollX, guideX, onResize }) {
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <View
-        testID={`resize-${field.name}`}
-        collapsable={false}
-        style={[styles.handle, { left: left + width - handleWidth / 2 }]}
-      >
+      <View collapsable={false} style={[styles.handle, { left: left + width - handleWidth / 2 }]}>
         <Animated.View style={[styles.grip, gripStyle]} />
       </View>
     </GestureDetector>
@@ -72,7 +67,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   grip: {
     width: 3,
-    height: spacing.lg,
+    height: spacing.md,
     marginRight: 1,
     borderRadius: radii.round,
     backgroundColor: colors.border,

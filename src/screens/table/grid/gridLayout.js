@@ -10,6 +10,7 @@ export const rowsPerSection = 100_000;
 
 const baseRowHeight = 46;
 const lineHeight = 22;
+const narrowViewportWidth = 500;
 const maximumFrozenShare = 0.55;
 const headerCharacterWidth = 7;
 const headerPadding = 52;
@@ -74,7 +75,7 @@ export function getColumnLayout({
     });
 
   const frozenLimit = viewportWidth * (columns.length > 0 ? maximumFrozenShare : 1);
-  const frozenDefault = clamp(viewportWidth * 0.27, 160, 240);
+  const frozenDefault = viewportWidth < narrowViewportWidth ? 168 : 216;
   const frozenColumn = createColumn(
     firstField,
     0,

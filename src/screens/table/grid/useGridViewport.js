@@ -7,12 +7,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useLayout } from '../../../theme/index.js';
-import {
-  getColumnLayout,
-  getColumnRange,
-  getMountedRowIndexes,
-  getRowHeight,
-} from './gridLayout.js';
+import { getColumnLayout, getColumnRange, getMountedRowIndexes } from './gridLayout.js';
 
 // The mounted window moves in steps, so that most scroll events cause no render.
 const rowStep = 4;
@@ -24,14 +19,18 @@ const horizontalOverscan = 480;
  * Tracks the grid's size and scroll offsets, and returns the rows and columns to mount.
  * `followScrollStyle` moves the header and footer with the columns, on the UI thread.
  */
-export function useGridViewport({ fields, view: { columnWidths, hiddenFieldIds }, rowCount }) {
+export function useGridViewport({
+  fields,
+  view: { columnWidths, hiddenFieldIds },
+  rowCount,
+  rowHeight,
+}) {
   const { width: windowWidth, height: windowHeight, fontScale } = useLayout();
   const [size, setSize] = useState({ width: windowWidth, height: windowHeight });
   const [topIndex, setTopIndex] = useState(0);
   const [steppedScrollX, setSteppedScrollX] = useState(0);
   const scrollY = useRef(0);
   const scrollX = useSharedValue(0);
-  const rowHeight = getRowHeight(fontScale);
 
   const { frozenColumn, columns, contentWidth } = useMemo(
     () =>
@@ -87,12 +86,12 @@ export function useGridViewport({ fields, view: { columnWidths, hiddenFieldIds }
 
   const visibleCount = Math.ceil(size.height / rowHeight);
   return {
-    height: size.height,
-    rowHeight,
     contentWidth,
     frozenColumn,
     mountedColumns,
     rowIndexes: getMountedRowIndexes({ topIndex, visibleCount, overscanCount, rowCount }),
+    // A row that enters the window takes the key, and so the native views, of one that leaves it.
+    getRowKey: (index) => index % (visibleCount + 2 * overscanCount),
     scrollX,
     followScrollStyle,
     getCellFrame,

@@ -1,0 +1,50 @@
+import { createLocalSession, createTableFixture } from '../testing/createLocalSession.js';
+import { duplicateRows, setValueInRows } from './bulkRowCommands.js';
+import { createRows, updateRows } from './rowCommands.js';
+import { getRowViews } from './rowView.js';
+
+let session;
+
+beforeEach(async () => {
+  session = await createLocalSession();
+});
+afterEach(() => session.close());
+
+async function createSites(names, { required = false } = {}) {
+  const { fields, ...table } = await createTableFixture(session, [
+    { name: 'Site', type: 'text', required },
+  ]);
+  const [field] = fields;
+  const rows = names.map((name) => ({ [field.id]: name }));
+  const rowIds = await createRows(session, { ...table, rows });
+
+  async function listNames(ids = rowIds) {
+    const rowViews = await session.database.read((reader) => getRowViews(reader, ids, fields));
+    return rowViews.map((row) => row.values[field.id]);
+  }
+
+  return { ...table, field, rowIds, listNames };
+}
+
+test('setValueInRows resolves to the updates that revert it', async () => {
+  const sites = await createSites(['Depot', null]);
+  const updates = await setValueInRows(session, { ...sites, data: 'Yard' });
+
+  await updateRows(session, { ...sites, updates });
+
+  expect(await sites.listNames()).toEqual(['Depot', null]);
+});
+
+test('setValueInRows cannot be reverted to an empty required value', async () => {
+  const sites = await createSites([null], { required: true });
+
+  expect(await setValueInRows(session, { ...sites, data: 'Yard' })).toBeNull();
+});
+
+test('duplicateRows copies an incomplete row too', async () => {
+  const sites = await createSites(['Depot', null], { required: true });
+
+  const copyIds = await duplicateRows(session, sites);
+
+  expect(await sites.listNames(copyIds)).toEqual(['Depot', null]);
+});

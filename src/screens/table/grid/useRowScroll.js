@@ -1,0 +1,34 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { rowsPerSection } from './gridLayout.js';
+
+/**
+ * Decides which section of the rows the scroll view holds, and scrolls it: to the top when
+ * `scrollResetKey` or the section changes, and to `addedRow` (see `useAddedRow`) when it appears.
+ */
+export function useRowScroll({ rowCount, rowHeight, scrollResetKey, addedRow }) {
+  const scrollRef = useRef(null);
+  const [target, setTarget] = useState({ scrollResetKey, addedRow, index: 0 });
+
+  if (target.scrollResetKey !== scrollResetKey) {
+    setTarget({ scrollResetKey, addedRow, index: 0 });
+  } else if (target.addedRow !== addedRow && addedRow.index >= 0) {
+    setTarget({ scrollResetKey, addedRow, index: Math.min(addedRow.index, rowCount - 1) });
+  }
+
+  const targetIndex = Math.max(0, Math.min(target.index, rowCount - 1));
+  const firstIndex = targetIndex - (targetIndex % rowsPerSection);
+
+  useEffect(() => {
+    // One row of context stays above the target. The scroll view stops at its end.
+    const y = Math.max(0, (target.index % rowsPerSection) - 1) * rowHeight;
+    scrollRef.current.scrollTo({ y, animated: false });
+  }, [target, rowHeight]);
+
+  return {
+    scrollRef,
+    firstIndex,
+    sectionRowCount: Math.min(rowCount - firstIndex, rowsPerSection),
+    scrollToIndex: (index) => setTarget({ scrollResetKey, addedRow, index }),
+  };
+}
