@@ -32,13 +32,15 @@ export async function getStructureRecords(reader, workspaceId) {
 /**
  * Returns the records that are not deleted, by position. The parent of a field is its table, and
  * of any other record its workspace. Without `parentId` it returns all records of the type.
+ *
+ * @param {string | string[]} [parentId]
  */
 export async function listStructureRecords(reader, type, parentId) {
   const records = await reader.getAll(
     `SELECT ${recordColumns} FROM structure
-     WHERE type = ? ${parentId ? 'AND parent_id = ?' : ''} AND data ->> 'deletedAt' IS NULL
+     WHERE type = ? ${parentId ? 'AND parent_id IN (SELECT value FROM json_each(?))' : ''} AND data ->> 'deletedAt' IS NULL
      ORDER BY data ->> 'position', id`,
-    parentId ? [type, parentId] : [type],
+    parentId ? [type, JSON.stringify([parentId].flat())] : [type],
   );
   return records.map(parseRecord);
 }

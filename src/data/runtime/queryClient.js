@@ -1,5 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 
+// A query over all workspaces would otherwise run once per workspace during a first download.
+const unscopedRefreshInterval = 250;
+
 /** Queries read SQLite, so they ignore the network and stay fresh until a write reports a change. */
 export function createQueryClient() {
   return new QueryClient({
@@ -13,14 +16,32 @@ export function createQueryClient() {
 /** Refreshes live queries after each commit of the current session. Returns a function to stop. */
 export function connectLiveQueries(runtime, queryClient) {
   let unsubscribeFromDatabase;
+  let deferredChanges = [];
+  let throttleTimer = null;
+
+  function refreshQueries(changes, { isWorkspaceScoped }) {
+    const predicate = ({ meta }) =>
+      Boolean(meta?.workspaceId) === isWorkspaceScoped &&
+      changes.some((change) => isAffected(meta, change));
+    // A first read is not restarted by invalidation, and would keep its outdated result.
+    queryClient.cancelQueries({ predicate: (query) => isLoading(query) && predicate(query) });
+    queryClient.invalidateQueries({ predicate });
+  }
+
+  function refreshUnscopedQueries() {
+    throttleTimer = null;
+    if (deferredChanges.length === 0) return;
+    refreshQueries(deferredChanges, { isWorkspaceScoped: false });
+    deferredChanges = [];
+    throttleTimer = setTimeout(refreshUnscopedQueries, unscopedRefreshInterval);
+  }
 
   function subscribeToDatabase() {
     unsubscribeFromDatabase?.();
     unsubscribeFromDatabase = runtime.getSession()?.database.subscribe((changes) => {
-      const predicate = ({ meta }) => changes.some((change) => isAffected(meta, change));
-      // A first read is not restarted by invalidation, and would keep its outdated result.
-      queryClient.cancelQueries({ predicate: (query) => isLoading(query) && predicate(query) });
-      queryClient.invalidateQueries({ predicate });
+      refreshQueries(changes, { isWorkspaceScoped: true });
+      deferredChanges = deferredChanges.concat(changes);
+      if (throttleTimer === null) refreshUnscopedQueries();
     });
   }
 
@@ -29,6 +50,7 @@ export function connectLiveQueries(runtime, queryClient) {
   return () => {
     unsubscribeFromRuntime();
     unsubscribeFromDatabase?.();
+    clearTimeout(throttleTimer);
     queryClient.clear();
   };
 }

@@ -7,6 +7,8 @@ import { getStructureRecord, listStructureRecords } from '../../database/structu
 import { getMemberName } from '../members/memberQueries.js';
 import { getRowTitle, toRowView } from '../rows/rowView.js';
 
+const nameCollator = new Intl.Collator(undefined, { numeric: true });
+
 /** Before its first page, a workspace that was only listed has no `createdBy`. */
 function isDownloading(workspace, pullState) {
   const hasPagesLeft = pullState?.phase === 'first' && pullState.cursor !== null;
@@ -47,7 +49,7 @@ export async function listWorkspaceSummaries(reader) {
         lastActivity: isTableLive ? describeActivity(latestRow, workspaceMembers) : null,
       };
     })
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => nameCollator.compare(first.name, second.name));
 }
 
 function groupByWorkspace(records) {
@@ -63,11 +65,17 @@ async function getLatestRows(reader) {
     reader,
     references.map((reference) => reference.rowId),
   );
+  const tableIds = [...rows.values()].map((row) => row.tableId);
+  const fieldsByTableId = groupBy(
+    await listStructureRecords(reader, 'field', tableIds),
+    (field) => field.tableId,
+  );
+
   const latestRows = new Map();
   for (const { workspaceId, rowId } of references) {
     const row = rows.get(rowId);
     if (!row || row.deletedAt) continue;
-    const fields = await listStructureRecords(reader, 'field', row.tableId);
+    const fields = fieldsByTableId.get(row.tableId) ?? [];
     latestRows.set(workspaceId, { ...row, title: getRowTitle(toRowView(row, fields), fields) });
   }
   return latestRows;
