@@ -1,18 +1,17 @@
 import { findOperator, limits, listApplicableConditions, listOperators } from '@fieldstone/domain';
 import { useState } from 'react';
 import { useRowSummary } from '../../data/rows/rowQueryHooks.js';
-import { createStyles } from '../../theme/index.js';
 import { formatCount } from '../format/formatCount.js';
 import { AppText, Button, Sheet } from '../ui/index.js';
 import { ConditionEditor } from './ConditionEditor.js';
 import { FieldPicker } from './FieldPicker.js';
+import { RuleList } from './RuleList.js';
 
 /**
  * Edits the conditions that `view` has when it mounts. Each complete one applies at once; an
  * incomplete one stays in the sheet only.
  */
 export function FilterSheet({ visible, fields, view, search, onChange, onDismiss }) {
-  const styles = useStyles();
   const [drafts, setDrafts] = useState(() =>
     view.conditions.map((condition, key) => ({ key, condition, isNew: false })),
   );
@@ -41,6 +40,29 @@ export function FilterSheet({ visible, fields, view, search, onChange, onDismiss
     );
   }
 
+  const editors = editableDrafts.map(({ key, condition, isNew }) => (
+    <ConditionEditor
+      key={key}
+      field={findField(fields, condition)}
+      condition={condition}
+      autoFocus={isNew}
+      onChange={(nextCondition) => changeCondition(key, nextCondition)}
+      onRemove={() => applyDrafts(editableDrafts.filter((draft) => draft.key !== key))}
+    />
+  ));
+  const picker = isAtLimit ? (
+    <AppText variant="secondary" color="textSecondary">
+      A table can have up to {limits.conditionCount} filters.
+    </AppText>
+  ) : (
+    <FieldPicker
+      title={editableDrafts.length === 0 ? 'Filter by' : 'Add another filter'}
+      actionLabel="Filter by"
+      fields={fields}
+      onSelect={addCondition}
+    />
+  );
+
   return (
     <Sheet
       visible={visible}
@@ -51,7 +73,7 @@ export function FilterSheet({ visible, fields, view, search, onChange, onDismiss
           : 'Only you see this, on this device.'
       }
       onDismiss={onDismiss}
-      contentStyle={styles.content}
+      scroll={false}
       footer={
         <>
           <Button
@@ -64,28 +86,7 @@ export function FilterSheet({ visible, fields, view, search, onChange, onDismiss
         </>
       }
     >
-      {editableDrafts.map(({ key, condition, isNew }) => (
-        <ConditionEditor
-          key={key}
-          field={findField(fields, condition)}
-          condition={condition}
-          autoFocus={isNew}
-          onChange={(nextCondition) => changeCondition(key, nextCondition)}
-          onRemove={() => applyDrafts(editableDrafts.filter((draft) => draft.key !== key))}
-        />
-      ))}
-      {isAtLimit ? (
-        <AppText variant="secondary" color="textSecondary">
-          A table can have up to {limits.conditionCount} filters.
-        </AppText>
-      ) : (
-        <FieldPicker
-          title={editableDrafts.length === 0 ? 'Filter by' : 'Add another filter'}
-          actionLabel="Filter by"
-          fields={fields}
-          onSelect={addCondition}
-        />
-      )}
+      <RuleList cards={editors} footer={picker} />
     </Sheet>
   );
 }
@@ -103,7 +104,3 @@ function getShowRowsLabel(matchCount) {
 function findField(fields, { fieldId }) {
   return fields.find((field) => field.id === fieldId);
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  content: { gap: spacing.md, paddingTop: spacing.md },
-}));

@@ -86,11 +86,18 @@ function SortEditor({ field, direction, onDirectionChange, onMoveUp, onRemove })
     <RuleCard
       field={field}
       accessibilityLabel={`Sort on ${field.name}`}
+      detail={
+        onMoveUp && (
+          <AppText variant="secondary" color="textSecondary">
+            breaks ties
+          </AppText>
+        )
+      }
       actions={
         <>
           {onMoveUp && (
             <IconButton
-              icon="arrow-up"
+              icon="chevron-double-up"
               accessibilityLabel={`Move ${field.name} up`}
               onPress={onMoveUp}
             />

@@ -1,15 +1,15 @@
 import { findChoice, findOperator, periods } from '@fieldstone/domain';
 
 const maximumLabelCount = 2;
-// "Status is Done" reads better than "Status is any of Done".
-const singleChoiceLabels = { isAnyOf: 'is', isNoneOf: 'is not', hasAllOf: 'has' };
+// A chip has little room, and "Status: Done" reads better than "Status is any of Done".
+const shortConnectors = { isWithin: ':', isAnyOf: ':', isNoneOf: ': not', hasAllOf: ': all of' };
 
 const operandFormatters = {
   none: () => '',
   text: (value) => `“${value.trim()}”`,
   number: (value, field, formatValue) => formatValue(getOperandField(field), value),
   day: (value, field, formatValue) => formatValue(getOperandField(field), value),
-  period: (value) => periods[value].label.toLowerCase(),
+  period: (value) => periods[value].label,
   choices(value, field) {
     const labels = value.slice(0, maximumLabelCount).map((id) => findChoice(field, id).label);
     const hiddenCount = value.length - labels.length;
@@ -25,8 +25,7 @@ export function getOperandField(field) {
 /** Returns a valid condition as user text, such as "Amount is at least 50". */
 export function describeCondition({ operator, value }, field, formatValue) {
   const { label, operand } = findOperator(field, operator);
-  const isSingleChoice = operand === 'choices' && value.length === 1;
-  const operatorText = isSingleChoice ? singleChoiceLabels[operator] : label;
+  const connector = shortConnectors[operator] ?? ` ${label}`;
   const operandText = operandFormatters[operand](value, field, formatValue);
-  return `${field.name} ${operatorText} ${operandText}`.trim();
+  return `${field.name}${connector} ${operandText}`.trim();
 }

@@ -57,6 +57,19 @@ export async function listMatchingRowIds(reader, query) {
   return matches.map((match) => match.id);
 }
 
+/** Returns the index of a row among the matching rows, or -1 when it does not match. */
+export async function findRowIndex(reader, query, rowId) {
+  const fields = await listFields(reader, query.tableId);
+  const { table, order } = await findSortedRows(reader, query, fields);
+  const [match] = await runSql(
+    reader,
+    sql`SELECT rowIndex
+        FROM (SELECT id, row_number() OVER (ORDER BY ${order}) - 1 AS rowIndex FROM ${table})
+        WHERE id = ${rowId} LIMIT 1`,
+  );
+  return match?.rowIndex ?? -1;
+}
+
 /** Returns `{ totalCount, matchCount, sumsByFieldId }`, with a sum for each number field. */
 export async function getRowSummary(reader, query) {
   const fields = await listFields(reader, query.tableId);

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { updateField } from '../tables/fieldCommands.js';
 import {
+  findRowIndex,
   getRowSummary,
   getRowWindow,
   getTableRowCounts,
@@ -100,6 +101,18 @@ describe('windows', () => {
     const rowWindow = await read(getRowWindow, {}, { firstIndex: 900, length: 2 });
 
     expect(rowWindow).toMatchObject({ rowCount: 5, firstIndex: 3 });
+  });
+
+  test('finds the index of a row in the sorted rows', async () => {
+    const { read, rowIds } = await createRowQueryFixture(createNumberedRows(5));
+
+    expect(await read(findRowIndex, { sortBy: [['Units', 'descending']] }, rowIds[1])).toBe(3);
+  });
+
+  test('a row that does not match has the index -1', async () => {
+    const { read, rowIds } = await createRowQueryFixture(createNumberedRows(5));
+
+    expect(await read(findRowIndex, { where: [['Units', 'is', 0]] }, rowIds[1])).toBe(-1);
   });
 
   test('an unknown table has no rows', async () => {

@@ -1,6 +1,7 @@
 import { useCommand } from '../runtime/useCommand.js';
 import { useLiveQuery } from '../runtime/useLiveQuery.js';
 import {
+  findRowIndex,
   getRowSummary,
   getTableRowCounts,
   listGroupCounts,
@@ -35,10 +36,18 @@ export function useTableRowCounts(workspaceId) {
 
 /** A command: `run(query)` has the id of every matching row as its `result`. */
 export function useListMatchingRowIds() {
-  return useCommand((session, query) => {
-    const context = getQueryContext(session.adapters);
-    return session.database.read((reader) => listMatchingRowIds(reader, { ...query, context }));
-  });
+  return useCommand((session, query) => runRowQuery(session, query, listMatchingRowIds));
+}
+
+/** A command: `run({ query, rowId })` has the row's index among the matches, or -1, as `result`. */
+export function useFindRowIndex() {
+  return useCommand((session, { query, rowId }) =>
+    runRowQuery(session, query, (reader, fullQuery) => findRowIndex(reader, fullQuery, rowId)),
+  );
+}
+
+function runRowQuery({ adapters, database }, query, read) {
+  return database.read((reader) => read(reader, { ...query, context: getQueryContext(adapters) }));
 }
 
 function omitSorts({ sorts, ...query }) {
