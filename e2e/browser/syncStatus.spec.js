@@ -10,7 +10,7 @@ async function editOffline(server, openDevice, values) {
   await device.setAirplaneMode(true);
   await editRow(device, fixture.row, values);
   await device.page.getByRole('tab', { name: 'Sync' }).click();
-  const notesChange = device.page.getByRole('group', { name: /· Notes$/ });
+  const notesChange = device.page.getByRole('group', { name: /Notes$/ });
   return { ...fixture, device, page: device.page, notesChange };
 }
 

@@ -1,5 +1,6 @@
 import { editRow, signInAndSync } from '../browser/support/sharedTable.js';
 import { createApiUser } from '../support/createApiUser.js';
+import { expireSessions } from '../support/expireSessions.js';
 import { expect, people, test } from './support/fixtures.js';
 
 const fields = [
@@ -46,4 +47,16 @@ test('sync status', async ({ device, server, saveScreenshot }) => {
   await expect(page.getByText('if an owner invites you again').first()).toBeVisible();
   await saveScreenshot('access-lost');
   await owner.push(workspace.id, [{ type: 'workspace.delete' }]);
+});
+
+test('expired session', async ({ device, server, saveScreenshot }) => {
+  const { page } = device;
+  const user = await createApiUser(server, { email: people.omar.email });
+  await signInAndSync(device, user);
+  await page.getByRole('tab', { name: 'Sync' }).click();
+
+  await expireSessions(server, user);
+  await page.getByRole('button', { name: 'Sync now' }).click();
+  await expect(page.getByRole('heading', { name: 'Your session has expired' })).toBeVisible();
+  await saveScreenshot('session-expired');
 });

@@ -14,7 +14,7 @@ const actionTitles = {
 /** Names the change, such as "North depot · Notes" or "New table “Visits”". */
 export function getChangeTitle({ itemType, recordType, recordName, values }) {
   if (itemType === 'value.set') {
-    return [recordName ?? 'Row', values[0].field?.name].filter(Boolean).join(' · ');
+    return [recordName, values[0].field?.name].filter(Boolean).join(' · ') || 'Value';
   }
   const title = actionTitles[itemType.split('.')[1]](recordType);
   return recordName ? `${title} “${recordName}”` : title;

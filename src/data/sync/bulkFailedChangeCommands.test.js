@@ -61,7 +61,7 @@ test('retries 3,000 failed values', async () => {
 
   expect(counts).toEqual({ retriedCount: 3_000, skippedCount: 0 });
   expect(await getNotes(rowIds[2_999])).toBe('Note 2999');
-}, 60_000);
+}, 30_000);
 
 test('ends with the later of two failed values of one field', async () => {
   const { rowIds, addFailedValues, getNotes } = await createFixture(1);

@@ -1,20 +1,26 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import { formatCount } from '../../components/format/formatCount.js';
 import {
   getChangeContents,
   listChangedProperties,
 } from '../../components/sync/describeFailedChange.js';
-import { AppText } from '../../components/ui/index.js';
+import { AppText, Button } from '../../components/ui/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { ReadableValue } from '../../components/values/ReadableValue.js';
 
-const maximumLineCount = 6;
-const maximumValueCount = 6;
+const collapsedLineCount = 4;
+const collapsedValueCount = 6;
+const maximumShortTextLength = 40;
 
-function DetailBox({ label, children }) {
+function isLongText(data) {
+  return typeof data === 'string' && (data.length > maximumShortTextLength || data.includes('\n'));
+}
+
+/** Long text takes a whole line of the card; other boxes share one. */
+function DetailBox({ label, data, children }) {
   const styles = useStyles();
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, isLongText(data) && styles.wideBox]}>
       <AppText variant="metadata" color="textSecondary" numberOfLines={2}>
         {label}
       </AppText>
@@ -23,60 +29,69 @@ function DetailBox({ label, children }) {
   );
 }
 
-function TextBox({ label, text }) {
-  return (
-    <DetailBox label={label}>
-      <AppText variant="bodyStrong" numberOfLines={maximumLineCount}>
-        {text}
-      </AppText>
-    </DetailBox>
-  );
+function listDetails(change, getColorName) {
+  const { fieldId, values } = change;
+  if (fieldId) {
+    const [{ field, data, current }] = values;
+    const ownDetail = { label: 'Yours', field, data };
+    return current ? [ownDetail, { ...current, label: 'Now' }] : [ownDetail];
+  }
+  const contents = getChangeContents(change);
+  return [
+    ...values.map(({ field, data }) => ({ label: field?.name ?? 'Value', field, data })),
+    ...listChangedProperties(change, getColorName).map(({ label, text }) => ({
+      label,
+      data: text,
+    })),
+    ...(contents ? [{ label: 'Contains', data: contents }] : []),
+  ];
 }
 
-function ValueBox({ label, value: { field, data } }) {
-  if (!field) return <TextBox label={label} text={String(data ?? 'Empty')} />;
-  return (
-    <DetailBox label={label}>
-      <ReadableValue
-        field={field}
-        data={data}
-        variant="bodyStrong"
-        numberOfLines={maximumLineCount}
-      />
-    </DetailBox>
-  );
+function isTruncatable({ data }) {
+  if (typeof data !== 'string') return false;
+  const lineCount = data
+    .split('\n')
+    .reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / maximumShortTextLength)), 0);
+  return lineCount > collapsedLineCount;
 }
 
 /** Shows what a failed change holds: the user's value beside the current one, or its parts. */
 export function ChangeDetails({ change }) {
   const styles = useStyles();
   const { getAccent } = useTheme();
-  const { fieldId, values } = change;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const details = listDetails(change, (color) => getAccent(color).name);
+  if (details.length === 0) return null;
 
-  if (fieldId) {
-    const [value] = values;
-    return (
-      <View style={styles.boxes}>
-        <ValueBox label="Yours" value={value} />
-        {value.current && <ValueBox label="Now" value={value.current} />}
-      </View>
-    );
-  }
+  const isCollapsible = details.length > collapsedValueCount || details.some(isTruncatable);
+  const isCollapsed = isCollapsible && !isExpanded;
+  const shownDetails = isCollapsed ? details.slice(0, collapsedValueCount) : details;
+  const textProps = {
+    variant: 'bodyStrong',
+    numberOfLines: isCollapsed ? collapsedLineCount : undefined,
+  };
 
-  const properties = listChangedProperties(change, (color) => getAccent(color).name);
-  const contents = getChangeContents(change);
-  const hiddenCount = values.length - maximumValueCount;
-  if (values.length === 0 && properties.length === 0 && !contents) return null;
   return (
-    <View style={styles.boxes}>
-      {values.slice(0, maximumValueCount).map((value, index) => (
-        <ValueBox key={index} label={value.field?.name ?? 'Value'} value={value} />
-      ))}
-      {hiddenCount > 0 && <TextBox label="And" text={formatCount(hiddenCount, 'more value')} />}
-      {properties.map(({ label, text }) => (
-        <TextBox key={label} label={label} text={text} />
-      ))}
-      {contents ? <TextBox label="Contains" text={contents} /> : null}
+    <View>
+      <View style={styles.boxes}>
+        {shownDetails.map(({ label, field, data }, index) => (
+          <DetailBox key={index} label={label} data={data}>
+            {field ? (
+              <ReadableValue field={field} data={data} {...textProps} />
+            ) : (
+              <AppText {...textProps}>{String(data ?? 'Empty')}</AppText>
+            )}
+          </DetailBox>
+        ))}
+      </View>
+      {isCollapsible && (
+        <Button
+          label={isExpanded ? 'Show less' : 'Show all'}
+          variant="text"
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        />
+      )}
     </View>
   );
 }
@@ -92,4 +107,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },
+  wideBox: { flexBasis: '100%' },
+  toggle: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 }));

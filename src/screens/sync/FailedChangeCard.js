@@ -17,7 +17,7 @@ function openRow({ workspaceId, recordId }) {
   router.push(`/workspaces/${workspaceId}/rows/${recordId}`);
 }
 
-export const FailedChangeCard = memo(function FailedChangeCard({ change }) {
+export const FailedChangeCard = memo(function FailedChangeCard({ change, isSyncing }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const { retry, discard } = useFailedChangeActions();
@@ -26,6 +26,8 @@ export const FailedChangeCard = memo(function FailedChangeCard({ change }) {
   const location = getChangeLocation(change);
   const retryProblem = getRetryProblem(change);
   const canCopy = hasTextToCopy(change);
+  // Retry can offer to restore the row only after the pull that follows the refusal.
+  const isAwaitingDeletion = isSyncing && change.code === 'row_deleted' && change.isRecordAvailable;
   const buttonStyle = isCompact ? styles.fill : styles.button;
 
   return (
@@ -64,7 +66,7 @@ export const FailedChangeCard = memo(function FailedChangeCard({ change }) {
           {getChangeReason(change)}
         </AppText>
       </View>
-      <ChangeDetails change={change} />
+      <ChangeDetails key={change.id} change={change} />
       {retryProblem && (
         <AppText variant="secondary" color="textSecondary">
           {retryProblem}
@@ -72,7 +74,12 @@ export const FailedChangeCard = memo(function FailedChangeCard({ change }) {
       )}
       <View style={styles.buttons}>
         {!retryProblem && (
-          <Button label="Retry" onPress={() => retry(change)} style={buttonStyle} />
+          <Button
+            label="Retry"
+            disabled={isAwaitingDeletion}
+            onPress={() => retry(change)}
+            style={buttonStyle}
+          />
         )}
         {retryProblem && canCopy && (
           <Button
@@ -96,7 +103,7 @@ export const FailedChangeCard = memo(function FailedChangeCard({ change }) {
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shortcuts: { flexDirection: 'row', marginVertical: -spacing.xs, marginRight: -spacing.sm },
   fill: { flex: 1 },
   reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },

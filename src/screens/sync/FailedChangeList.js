@@ -25,7 +25,7 @@ function Placeholder({ query: { error, isPending, refetch } }) {
 }
 
 /** Lists the failed changes, a page at a time. `header` scrolls with them. */
-export function FailedChangeList({ failedCount, header }) {
+export function FailedChangeList({ failedCount, isSyncing, header }) {
   const styles = useStyles();
   const { gap } = useLayout();
   const bottomInset = useBottomInset();
@@ -51,7 +51,7 @@ export function FailedChangeList({ failedCount, header }) {
       keyExtractor={(change) => String(change.id)}
       renderItem={({ item }) => (
         <View style={{ paddingBottom: gap }}>
-          <FailedChangeCard change={item} />
+          <FailedChangeCard change={item} isSyncing={isSyncing} />
         </View>
       )}
       onEndReached={loadNextPage}

@@ -56,7 +56,11 @@ export function SyncScreen() {
           </View>
         )}
         <View style={styles.fill}>
-          <FailedChangeList failedCount={failedCount} header={!isWide && overview} />
+          <FailedChangeList
+            failedCount={failedCount}
+            isSyncing={isSyncing}
+            header={!isWide && overview}
+          />
         </View>
       </View>
     </MainScaffold>
