@@ -89,6 +89,7 @@ export function createNodeAdapters({
         decimalSeparator: '.',
         timeZone: 'UTC',
         uses24HourClock: false,
+        weekStartsOn: 1,
       }),
     },
     network: createNetwork(isConnected),

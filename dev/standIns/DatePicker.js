@@ -13,7 +13,7 @@ function parseTime(timeText, day) {
 
 /** The browser's stand-in for src/adapters/DatePicker.js, with the same props. */
 export function DatePicker({ mode, value, title, onConfirm, onDismiss }) {
-  const { languageTag, uses24HourClock } = locale.getLocale();
+  const { languageTag, uses24HourClock, weekStartsOn } = locale.getLocale();
   const [selectedDay, setSelectedDay] = useState(value);
   const [timeText, setTimeText] = useState(format(value, uses24HourClock ? 'HH:mm' : 'h:mm a'));
   const selectedDate = parseTime(timeText, selectedDay);
@@ -29,6 +29,7 @@ export function DatePicker({ mode, value, title, onConfirm, onDismiss }) {
       <MonthCalendar
         selectedDay={selectedDay}
         languageTag={languageTag}
+        weekStartsOn={weekStartsOn}
         onSelect={setSelectedDay}
       />
       {mode === 'datetime' && (

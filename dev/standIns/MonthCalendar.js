@@ -23,9 +23,8 @@ const monthSteps = [
 ];
 
 /** Always six weeks, so that the sheet keeps its height from month to month. */
-function getWeeks(month, languageTag) {
-  const firstWeekday = new Intl.Locale(languageTag).getWeekInfo?.().firstDay ?? 1;
-  const firstDay = startOfWeek(month, { weekStartsOn: firstWeekday % 7 });
+function getWeeks(month, weekStartsOn) {
+  const firstDay = startOfWeek(month, { weekStartsOn });
   return Array.from({ length: 6 }, (_week, weekIndex) =>
     Array.from({ length: 7 }, (_day, dayIndex) => addDays(firstDay, weekIndex * 7 + dayIndex)),
   );
@@ -52,10 +51,10 @@ function DayButton({ day, label, isSelected, onPress }) {
   );
 }
 
-export function MonthCalendar({ selectedDay, languageTag, onSelect }) {
+export function MonthCalendar({ selectedDay, languageTag, weekStartsOn, onSelect }) {
   const styles = useStyles();
   const [month, setMonth] = useState(startOfMonth(selectedDay));
-  const weeks = getWeeks(month, languageTag);
+  const weeks = getWeeks(month, weekStartsOn);
   const formatDay = (day, options) => day.toLocaleDateString(languageTag, options);
 
   return (
