@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useBottomInset } from '../../components/shell/screenInsets.js';
 import { Card } from '../../components/ui/index.js';
 import { createStyles, useLayout } from '../../theme/index.js';
+import { useIsShortWindow } from './useIsShortWindow.js';
 
 /**
  * Arranges a table's parts. A tablet has all of them in one card. A phone has no `tabs`, and its
@@ -11,13 +12,25 @@ import { createStyles, useLayout } from '../../theme/index.js';
 export function TableFrame({ tabs, controls, children }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
+  const isSingleBar = useIsShortWindow() && !isCompact;
   const bottomInset = useBottomInset();
   return (
     <View style={[styles.fill, isCompact ? { marginBottom: bottomInset } : styles.surface]}>
-      {!isCompact && tabs}
-      {controls && (
-        <View style={isCompact ? styles.pageControls : styles.cardControls}>{controls}</View>
-      )}
+      <View style={isSingleBar && styles.singleBar}>
+        {!isCompact && tabs && (
+          <View style={[styles.tabs, isSingleBar && styles.inlineTabs]}>{tabs}</View>
+        )}
+        {controls && (
+          <View
+            style={[
+              isCompact ? styles.pageControls : styles.cardControls,
+              isSingleBar && styles.inlineControls,
+            ]}
+          >
+            {controls}
+          </View>
+        )}
+      </View>
       <Card padding="none" style={[styles.fill, !isCompact && styles.nestedCard]}>
         {children}
       </Card>
@@ -34,6 +47,10 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: 'transparent',
     boxShadow: 'none',
   },
+  tabs: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  singleBar: { flexDirection: 'row' },
+  inlineTabs: { flex: 1, justifyContent: 'flex-end' },
+  inlineControls: { flex: 2, padding: spacing.xs, paddingRight: spacing.sm },
   pageControls: { gap: spacing.sm, marginBottom: spacing.sm },
   cardControls: {
     gap: spacing.sm,

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { IconButton, UnderlineTabs } from '../../components/ui/index.js';
 import { useTableRowCounts } from '../../data/rows/rowQueryHooks.js';
 import { createStyles } from '../../theme/index.js';
+import { useIsShortWindow } from './useIsShortWindow.js';
 
 /** The tablet's row of tables. `actions` are `{ label, icon, onPress }` for the open table. */
 export function TableTabs({ workspaceId, tables, tableId, actions = [], onOpenTable, onNewTable }) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const { data: rowCounts } = useTableRowCounts(workspaceId);
   const tabs = tables.map(({ id, name }) => ({
     value: id,
@@ -25,21 +27,20 @@ export function TableTabs({ workspaceId, tables, tableId, actions = [], onOpenTa
       />
       {onNewTable && <IconButton icon="plus" accessibilityLabel="New table" onPress={onNewTable} />}
       <View style={styles.actions}>
-        {actions.map(({ label, ...action }) => (
-          <IconButton key={action.icon} accessibilityLabel={label} {...action} />
-        ))}
+        {!isShortWindow &&
+          actions.map(({ label, ...action }) => (
+            <IconButton key={action.icon} accessibilityLabel={label} {...action} />
+          ))}
       </View>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
   },
   tabs: { flexShrink: 1, marginRight: -spacing.sm },
   actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },

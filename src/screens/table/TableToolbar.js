@@ -6,6 +6,7 @@ import { SortButton } from '../../components/find/SortButton.js';
 import { formatCount } from '../../components/format/formatCount.js';
 import { ActionMenu, Button, IconButton, SearchField } from '../../components/ui/index.js';
 import { createStyles, useLayout } from '../../theme/index.js';
+import { useIsShortWindow } from './useIsShortWindow.js';
 import { ViewOnlyPill } from './ViewOnlyPill.js';
 
 const labelledMinimumWidth = 820;
@@ -23,6 +24,7 @@ export function TableToolbar({
 }) {
   const styles = useStyles();
   const { isCompact, isWide, fontScale } = useLayout();
+  const hasActionMenu = useIsShortWindow() || isCompact;
   const [width, setWidth] = useState(0);
   const isLabelShown = isWide && width / fontScale >= labelledMinimumWidth;
   const findProps = { fields, view, isLabelShown, onChange: onViewChange };
@@ -39,7 +41,7 @@ export function TableToolbar({
       />
       <FilterButton {...findProps} search={search} />
       <SortButton {...findProps} />
-      {isCompact && actions.length > 0 && (
+      {hasActionMenu && (
         <ActionMenu
           title="Table options"
           actions={actions}

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles, useLayout, useTheme } from '../../../theme/index.js';
+import { useIsShortWindow } from '../useIsShortWindow.js';
 import { useStableCallback } from '../useStableCallback.js';
 import { GridFooter } from './GridFooter.js';
 import { GridHeader } from './GridHeader.js';
@@ -46,6 +47,7 @@ export function Grid({
 }) {
   const { spacing } = useTheme();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const bodyRef = useRef(null);
   const guideX = useSharedValue(null);
 
@@ -150,7 +152,9 @@ export function Grid({
         </ScrollView>
         <FrozenEdgeShadow left={frozenColumn.width} scrollX={scrollX} />
       </View>
-      <GridFooter {...bandProps} summary={summary} height={rowHeight - spacing.sm} />
+      {!isShortWindow && (
+        <GridFooter {...bandProps} summary={summary} height={rowHeight - spacing.sm} />
+      )}
       {rowCount > rowsPerSection && (
         <SectionPager firstIndex={firstIndex} rowCount={rowCount} onChange={scrollToIndex} />
       )}
