@@ -1,6 +1,8 @@
 import { findChoice, findOperator, periods } from '@fieldstone/domain';
 
 const maximumLabelCount = 2;
+// A longer name would push the value out of its chip.
+const maximumNameLength = 24;
 // A chip has little room, and "Status: Done" reads better than "Status is any of Done".
 const shortConnectors = { isWithin: ':', isAnyOf: ':', isNoneOf: ': not', hasAllOf: ': all of' };
 
@@ -27,5 +29,14 @@ export function describeCondition({ operator, value }, field, formatValue) {
   const { label, operand } = findOperator(field, operator);
   const connector = shortConnectors[operator] ?? ` ${label}`;
   const operandText = operandFormatters[operand](value, field, formatValue);
-  return `${field.name}${connector} ${operandText}`.trim();
+  return `${shortenName(field.name)}${connector} ${operandText}`.trim();
+}
+
+function shortenName(name) {
+  const characters = [...name];
+  if (characters.length <= maximumNameLength) return name;
+  return `${characters
+    .slice(0, maximumNameLength - 1)
+    .join('')
+    .trimEnd()}…`;
 }

@@ -30,3 +30,11 @@ test.each([
 test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('a day reads the same in %s', (timeZone) => {
   expect(describeIn(timeZone, ['Due', 'isOn', '2024-05-21'])).toBe('Due is on May 21, 2024');
 });
+
+test('a long field name is shortened so that the value stays visible', () => {
+  const field = { ...fields.Status, name: 'Outcome of the annual safety inspection' };
+
+  const text = describeCondition({ operator: 'isAnyOf', value: ['done'] }, field);
+
+  expect(text).toBe('Outcome of the annual s…: Done');
+});

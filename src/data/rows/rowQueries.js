@@ -154,10 +154,11 @@ async function findRows(reader, query, { fields, sortKeys, values }) {
   }
 
   const words = listSearchWords(search ?? '');
+  const isFiltered = conditions.length > 0 || Boolean(query.group);
   const exactResult = await getSearchResult(words.map((word) => [word]));
   const correctedTerms =
     exactResult.rowCount === 0 &&
-    (await correctSearchWords(reader, words, { tableFilter, fields, context }));
+    (await correctSearchWords(reader, words, { tableFilter, fields, context, isFiltered }));
   if (!correctedTerms) return { ...exactResult, isFuzzy: false };
 
   const fuzzyResult = await getSearchResult(correctedTerms);

@@ -83,6 +83,27 @@ describe('sorting', () => {
   });
 });
 
+test('a list with the maximum number of choices sorts, filters and searches', async () => {
+  const { session, fieldsByName, addRows, findNames } = await createRowQueryFixture([]);
+  const choices = Array.from({ length: 1_000 }, (_, index) => ({
+    id: `id${index}`,
+    label: `Choice ${index}`,
+  }));
+  await updateField(session, { field: fieldsByName.Status, changes: { options: { choices } } });
+  await addRows([
+    { Name: 'last', Status: 'id999' },
+    { Name: 'third', Status: 'id2' },
+  ]);
+
+  const names = await findNames({
+    sortBy: [['Status', 'ascending']],
+    where: [['Status', 'isAnyOf', choices.map((choice) => choice.id)]],
+    search: 'choice',
+  });
+
+  expect(names).toEqual(['third', 'last']);
+});
+
 describe('windows', () => {
   test('reads the requested range of the sorted rows', async () => {
     const { findNames } = await createRowQueryFixture(createNumberedRows(50));

@@ -25,14 +25,17 @@ const lastCorrectionsByReader = new WeakMap();
  * Returns the terms for `createSearchSql` in which each word that occurs nowhere in the table is
  * replaced by its closest words, or null when that would not find more than `words` do.
  *
- * @param {{ tableFilter: import('./sql.js').Sql, fields: object[], context: object }} scope
+ * @param {string[]} words The words of a search that found no row.
+ * @param {{ tableFilter, fields, context, isFiltered: boolean }} scope `isFiltered` tells that the
+ *   search covered only some rows of the table.
  */
 export async function correctSearchWords(reader, words, scope) {
   if (!words.some(isCorrectable)) return null;
 
   // The window, its summary and every column of a board ask for the same words.
-  const { tableFilter, fields } = scope;
-  const key = JSON.stringify([await getIndexRevision(reader), words, tableFilter, fields]);
+  const { tableFilter, fields, isFiltered } = scope;
+  const revision = await getIndexRevision(reader);
+  const key = JSON.stringify([revision, words, tableFilter, fields, isFiltered]);
   if (lastCorrectionsByReader.get(reader)?.key !== key) {
     lastCorrectionsByReader.set(reader, { key, terms: await findTerms(reader, words, scope) });
   }
@@ -40,10 +43,11 @@ export async function correctSearchWords(reader, words, scope) {
 }
 
 async function findTerms(reader, words, scope) {
+  const isAbsent = words.length === 1 && !scope.isFiltered;
   const terms = [];
   let misspelledWordCount = 0;
   for (const word of words) {
-    if (!isCorrectable(word) || (await isWordInTable(reader, word, scope))) {
+    if (!isCorrectable(word) || (!isAbsent && (await isWordInTable(reader, word, scope)))) {
       terms.push([word]);
       continue;
     }
