@@ -46,6 +46,15 @@ describe('text', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/The limit is 20000/);
   });
 
+  test('wraps a long value of a single-line field, and Return still submits', async () => {
+    renderInput({ type: 'text', initialValue: 'a'.repeat(100) });
+
+    expect((await findInput()).props).toMatchObject({
+      multiline: true,
+      submitBehavior: 'blurAndSubmit',
+    });
+  });
+
   test('shows a stored line break in a single-line field', async () => {
     renderInput({ type: 'text', initialValue: 'First\nSecond' });
 
