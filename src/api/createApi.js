@@ -6,6 +6,8 @@ import { createHttpClient } from './createHttpClient.js';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const minimumCompressedLength = 1_024;
+// A third less CPU time than the default level, for 6% more bytes.
+const compressionLevel = 4;
 
 /** Takes the options of `createHttpClient`. A `transfer` parameter is `{ timeout, signal }`. */
 export function createApi(options) {
@@ -74,7 +76,7 @@ function encodeJsonText(text) {
   const headers = { 'Content-Type': 'application/json' };
   if (text.length < minimumCompressedLength) return { data: text, headers };
   return {
-    data: gzipSync(strToU8(text)).buffer,
+    data: gzipSync(strToU8(text), { level: compressionLevel }).buffer,
     headers: { ...headers, 'Content-Encoding': 'gzip' },
   };
 }

@@ -2,6 +2,8 @@ import { limits } from '@fieldstone/domain';
 
 // Well under the server's limit, so that compressing a batch holds the JavaScript thread briefly.
 const maximumBatchBytes = Math.floor(limits.pushBytes / 5);
+// Bounds the entries that are read to choose a batch.
+const maximumBatchEntries = 1_000;
 
 /**
  * A run of consecutive pending entries of one workspace. `items` is each entry's JSON array.
@@ -18,7 +20,7 @@ export async function claimBatch(transaction, workspaceId, createId) {
   const candidates = await transaction.getAll(
     `SELECT sequence, batch_id AS batchId, item_count AS itemCount, octet_length(items) AS byteCount
      FROM outbox WHERE is_acknowledged = 0 AND workspace_id = ? ORDER BY sequence LIMIT ?`,
-    [workspaceId, limits.pushItems],
+    [workspaceId, maximumBatchEntries],
   );
   if (candidates.length === 0) return null;
 

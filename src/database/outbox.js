@@ -120,3 +120,12 @@ export async function deleteAcknowledgedEntries(transaction, workspaceId) {
     workspaceId,
   ]);
 }
+
+export async function deleteAcknowledgedRowEntries(transaction, rowIds) {
+  await transaction.run(
+    // The unary plus makes SQLite look up each row instead of scanning every acknowledged entry.
+    `DELETE FROM outbox WHERE +is_acknowledged = 1 AND record_type = 'row'
+       AND record_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(rowIds)],
+  );
+}

@@ -1,5 +1,9 @@
 import { indexById } from '../database/collections.js';
-import { deleteAcknowledgedEntries, listEntryTargets } from '../database/outbox.js';
+import {
+  deleteAcknowledgedEntries,
+  deleteAcknowledgedRowEntries,
+  listEntryTargets,
+} from '../database/outbox.js';
 import { createPullState, getPullState, storePullState } from '../database/pullStates.js';
 import { refreshProjections } from '../database/refreshProjections.js';
 import { indexRows } from '../database/rowIndex.js';
@@ -9,8 +13,8 @@ import { finishRepeatedDownload } from './lostChanges.js';
 const structureTypesByPageProperty = { members: 'member', tables: 'table', fields: 'field' };
 
 /**
- * Pulls and stores one page. No push of this workspace may run at the same time: the last page
- * replaces every acknowledged entry, which is right only if it was requested after them.
+ * Pulls and stores one page. No push of this workspace may run at the same time: a page replaces
+ * acknowledged entries, which is right only if it was requested after them.
  *
  * @returns {Promise<{ hasMore: boolean, needsSyncEpoch: boolean }>} Only the workspace list carries
  *   the sync epoch, which tells a restored server from a role change or a removal.
@@ -42,20 +46,24 @@ async function storePage(transaction, state, page) {
   const targets = await storeStructure(transaction, workspaceId, page);
   await storeServerRecords(transaction, { workspaceId, type: 'row', records: page.rows });
 
+  const pulledRows = indexById(page.rows);
+  const isEpochChanged = state.phase === 'restore';
+  const isRepeated = isEpochChanged || state.phase === 'repeat';
+  // A pulled row contains its acknowledged entries, unless a restored server has lost them.
+  if (!isRepeated) await deleteAcknowledgedRowEntries(transaction, [...pulledRows.keys()]);
+
   if (page.fields.length > 0 || page.tables.length > 0) {
     // Rows that outlived a sign-out in the outbox can be indexed only once their table is back.
     targets.push(await listEntryTargets(transaction, workspaceId, { isAcknowledged: false }));
   }
   if (!page.hasMore) {
-    const isEpochChanged = state.phase === 'restore';
-    if (isEpochChanged || state.phase === 'repeat') {
+    if (isRepeated) {
       targets.push(await finishRepeatedDownload(transaction, workspaceId, { isEpochChanged }));
     }
     targets.push(await listEntryTargets(transaction, workspaceId, { isAcknowledged: true }));
     await deleteAcknowledgedEntries(transaction, workspaceId);
   }
 
-  const pulledRows = indexById(page.rows);
   const otherTargets = targets
     .flat()
     .filter(({ recordType, recordId }) => recordType !== 'row' || !pulledRows.has(recordId));
