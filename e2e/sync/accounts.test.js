@@ -165,6 +165,20 @@ describe('a member who is removed while offline', () => {
       { isWorkspaceAvailable: false, values: [{ field: { name: 'Notes' }, data: 'Unsent note' }] },
     ]);
   });
+
+  test('can list an unsent row whose fields a sign-out has erased', async () => {
+    const { device, member, removeMember } = await createScenario();
+    device.setOnline(false);
+    await device.createRow({ Status: 'done' });
+    await device.runtime.signOut();
+    await removeMember();
+
+    await signInAndSynchronize(device, member);
+
+    expect(await device.listFailedChanges()).toMatchObject([
+      { recordName: null, values: [{ field: null, data: 'done' }] },
+    ]);
+  });
 });
 
 test('a workspace whose creation has not synced is not erased', async () => {

@@ -134,8 +134,9 @@ function describeCurrentValue(field, value, records) {
 
 function findRowTitle({ row, records, ownValues }) {
   if (!row) {
-    const fields = ownValues.map((value) => value.field).filter(Boolean);
-    const values = Object.fromEntries(ownValues.map(({ field, data }) => [field?.id, data]));
+    const knownValues = ownValues.filter((value) => value.field);
+    const fields = knownValues.map((value) => value.field);
+    const values = Object.fromEntries(knownValues.map(({ field, data }) => [field.id, data]));
     return getRowTitle({ values }, fields);
   }
   const fields = [...records.values()]
