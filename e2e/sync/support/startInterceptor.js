@@ -59,7 +59,8 @@ export async function startInterceptor(server) {
   let handlers = [];
 
   function handleRequest(request, [handler, ...nextHandlers]) {
-    if (!handler) return sendToServer(server, request);
+    // A broken connection to the server reaches the device as a broken connection.
+    if (!handler) return sendToServer(server, request).catch(() => null);
     return handler(request, (nextRequest) => handleRequest(nextRequest, nextHandlers));
   }
 
