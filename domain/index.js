@@ -11,6 +11,7 @@ export { findChoice, getChoiceLabelKey } from './fieldTypes/list.js';
 export * from './guards.js';
 export * from './items.js';
 export * from './limits.js';
+export * from './messages.js';
 export * from './numbers.js';
 export * from './records.js';
 export * from './roles.js';

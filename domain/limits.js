@@ -11,6 +11,12 @@ export const limits = Object.freeze({
   conditionCount: 20,
   conditionTextLength: 500,
   sortCount: 5,
+  attachmentBytes: 25 * 1024 * 1024,
+  attachmentsPerMessage: 10,
+  attachmentsPerValue: 50,
+  imagePixels: 100_000_000,
+  fileNameLength: 255,
+  mentionsPerMessage: 200,
   pushItems: 5_000,
   pushBytes: 10 * 1024 * 1024,
 });

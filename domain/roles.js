@@ -4,6 +4,10 @@ export function canWriteRows(role) {
   return role === 'owner' || role === 'editor';
 }
 
+export function canChat(role) {
+  return roles.includes(role);
+}
+
 export function canChangeStructure(role) {
   return role === 'owner';
 }
