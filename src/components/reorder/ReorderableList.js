@@ -39,7 +39,7 @@ export function ReorderableList({
   const rowHeight = Math.round(unscaledRowHeight * Math.max(1, fontScale));
   const itemCount = items.length;
   const findIndex = (id) => items.findIndex((item) => item.id === id);
-  const scroll = useListScroll({ rowHeight, revealedIndex: findIndex(revealedId) });
+  const scroll = useListScroll({ rowHeight, revealedId, revealedIndex: findIndex(revealedId) });
   const { scrollRef, onScroll, onLayout } = scroll;
 
   function moveItemTo(id, toIndex) {
@@ -55,7 +55,7 @@ export function ReorderableList({
 
   const { drag, dragTop, createGesture } = useRowDrag({
     scroll,
-    itemCount,
+    items,
     rowHeight,
     onDrop: moveItemTo,
   });

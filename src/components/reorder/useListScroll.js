@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAnimatedRef, useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -6,16 +6,17 @@ import { scheduleOnRN } from 'react-native-worklets';
 const rowsPerStep = 4;
 
 /**
- * Tracks the scroll position of a list with equal row heights, and scrolls `revealedIndex` into
- * view when it changes. `firstIndex` is at or shortly before the first visible row.
+ * Tracks the scroll position of a list with equal row heights, and scrolls each new `revealedId`
+ * into view once. `firstIndex` is at or shortly before the first visible row.
  */
-export function useListScroll({ rowHeight, revealedIndex }) {
+export function useListScroll({ rowHeight, revealedId, revealedIndex }) {
   const scrollRef = useAnimatedRef();
   const scrollOffset = useSharedValue(0);
   const viewportHeight = useSharedValue(0);
   const reportedIndex = useSharedValue(0);
   const [firstIndex, setFirstIndex] = useState(0);
   const [measuredHeight, setMeasuredHeight] = useState(0);
+  const lastRevealedId = useRef(null);
 
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
     scrollOffset.set(contentOffset.y);
@@ -31,11 +32,14 @@ export function useListScroll({ rowHeight, revealedIndex }) {
   }
 
   useEffect(() => {
-    if (revealedIndex < 0 || measuredHeight === 0) return;
+    if (revealedIndex < 0 || measuredHeight === 0 || revealedId === lastRevealedId.current) return;
+    lastRevealedId.current = revealedId;
     const top = revealedIndex * rowHeight;
     const offset = Math.min(top, Math.max(scrollOffset.get(), top + rowHeight - measuredHeight));
-    if (offset !== scrollOffset.get()) scrollRef.current?.scrollTo({ y: offset });
-  }, [revealedIndex, rowHeight, measuredHeight, scrollOffset, scrollRef]);
+    // A row that was just added is not part of the native content size until the next frame.
+    if (offset !== scrollOffset.get())
+      requestAnimationFrame(() => scrollRef.current?.scrollTo({ y: offset }));
+  }, [revealedId, revealedIndex, rowHeight, measuredHeight, scrollOffset, scrollRef]);
 
   return { scrollRef, scrollOffset, viewportHeight, firstIndex, onScroll, onLayout };
 }

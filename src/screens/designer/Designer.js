@@ -1,13 +1,12 @@
 import { limits } from '@fieldstone/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { SplitPane } from '../../components/shell/SplitPane.js';
 import { TableNameSheet } from '../../components/tables/TableNameSheet.js';
-import { Card, useToast } from '../../components/ui/index.js';
+import { useToast } from '../../components/ui/index.js';
 import { useTables } from '../../data/tables/tableHooks.js';
-import { createStyles, useLayout } from '../../theme/index.js';
+import { useLayout } from '../../theme/index.js';
 import { DesignerFrame } from './DesignerFrame.js';
+import { DesignerPanes } from './DesignerPanes.js';
 import { DeletedTableState, NoFieldState, NoTableState } from './DesignerStates.js';
 import { FieldEditor } from './editor/FieldEditor.js';
 import { FieldsPanel } from './FieldsPanel.js';
@@ -16,14 +15,10 @@ import { newFieldId, useSelection } from './useSelection.js';
 import { useStructureActions } from './useStructureActions.js';
 import { useTableNaming } from './useTableNaming.js';
 
-const tablesWidth = 244;
-const wideListsWidth = 596;
-
 /** Tables, their fields and the field editor: side by side, as far as the window allows. */
 export function Designer({ workspace, initialSelection }) {
-  const styles = useStyles();
   const showToast = useToast();
-  const { isCompact, isWide, gap, fontScale } = useLayout();
+  const { isCompact } = useLayout();
   const workspaceId = workspace.id;
   const tablesQuery = useTables(workspaceId);
   const tables = tablesQuery.data;
@@ -53,7 +48,7 @@ export function Designer({ workspace, initialSelection }) {
   async function showSavedField(fieldId) {
     await fieldsQuery.refetch();
     setSavedFieldId(fieldId);
-    selection.select({ tableId, fieldId: isWide ? fieldId : undefined });
+    selection.select({ tableId, fieldId: isCompact ? undefined : fieldId });
   }
 
   function getDeletion() {
@@ -64,37 +59,37 @@ export function Designer({ workspace, initialSelection }) {
     return { title: 'This field was deleted', onRestore: () => actions.restoreField(field) };
   }
 
-  function renderLists() {
+  function renderTables() {
     const tableProps = {
       ...{ workspace, tables, tableId, actions },
       onOpen: (id) => id !== tableId && selection.open({ tableId: id }),
       onNew: naming.startNewTable,
       onRename: naming.startRename,
     };
-    return (
-      <View style={[styles.lists, !isCompact && styles.columns, { gap }]}>
-        {isCompact ? (
-          <TableSwitcher {...tableProps} table={table} />
-        ) : (
-          <TablesPanel {...tableProps} style={{ width: tablesWidth * fontScale }} />
-        )}
-        {isTableDeleted ? (
-          <DeletedTableState table={table} onRestore={() => actions.restoreTable(table)} />
-        ) : (
-          <FieldsPanel
-            key={tableId}
-            {...{ table, fieldsQuery, actions }}
-            fieldId={field?.id}
-            revealedId={field?.id ?? savedFieldId}
-            onOpen={openField}
-            onNew={openNewField}
-          />
-        )}
-      </View>
+    return isCompact ? (
+      <TableSwitcher {...tableProps} table={table} />
+    ) : (
+      <TablesPanel {...tableProps} />
     );
   }
 
-  function renderDetail() {
+  function renderFields() {
+    if (isTableDeleted) {
+      return <DeletedTableState table={table} onRestore={() => actions.restoreTable(table)} />;
+    }
+    return (
+      <FieldsPanel
+        key={tableId}
+        {...{ table, fieldsQuery, actions }}
+        fieldId={field?.id}
+        revealedId={field?.id ?? savedFieldId}
+        onOpen={openField}
+        onNew={openNewField}
+      />
+    );
+  }
+
+  function renderEditor() {
     if (isEditorOpen) {
       return (
         <FieldEditor
@@ -102,16 +97,14 @@ export function Designer({ workspace, initialSelection }) {
           ref={editorRef}
           {...{ workspace, table, fields, field }}
           deletion={getDeletion()}
-          // An edited field stays open even if it stops being the default, as after a rotation.
-          onEdit={() => selection.select({ tableId, fieldId: editorFieldId })}
+          onEdit={selection.pin}
           onSaved={showSavedField}
           onDelete={() => actions.deleteField(field)}
           onClose={closeEditor}
         />
       );
     }
-    if (!isWide) return null;
-    return fields ? <NoFieldState /> : <Card style={styles.lists} />;
+    return isCompact ? null : <NoFieldState isLoading={fieldsQuery.isPending} />;
   }
 
   return (
@@ -120,11 +113,11 @@ export function Designer({ workspace, initialSelection }) {
       onBack={isCompact && isEditorOpen ? closeEditor : undefined}
     >
       {table ? (
-        <SplitPane
-          list={renderLists()}
-          listWidth={wideListsWidth}
-          detail={renderDetail()}
-          onCloseDetail={isWide ? undefined : closeEditor}
+        <DesignerPanes
+          tables={renderTables()}
+          fields={renderFields()}
+          editor={renderEditor()}
+          onCloseEditor={closeEditor}
         />
       ) : (
         <NoTableState
@@ -137,8 +130,3 @@ export function Designer({ workspace, initialSelection }) {
     </DesignerFrame>
   );
 }
-
-const useStyles = createStyles(() => ({
-  lists: { flex: 1 },
-  columns: { flexDirection: 'row' },
-}));

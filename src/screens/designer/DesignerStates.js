@@ -58,7 +58,8 @@ export function DeletedTableState({ table, onRestore }) {
   );
 }
 
-export function NoFieldState() {
+export function NoFieldState({ isLoading }) {
+  if (isLoading) return <StateCard />;
   return (
     <StateCard>
       <EmptyState

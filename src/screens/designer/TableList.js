@@ -3,7 +3,7 @@ import { ReorderableList } from '../../components/reorder/ReorderableList.js';
 import { useTableRowCounts } from '../../data/rows/rowQueryHooks.js';
 import { StructureRow, structureRowHeight } from './StructureRow.js';
 
-export function TableList({ workspace, tables, tableId, actions, onOpen, onRename, style }) {
+export function TableList({ workspace, tables, tableId, actions, onOpen, onRename, ...listProps }) {
   const { data: rowCounts } = useTableRowCounts(workspace.id);
 
   function renderTable(table, moveActions) {
@@ -37,7 +37,7 @@ export function TableList({ workspace, tables, tableId, actions, onOpen, onRenam
       rowHeight={structureRowHeight}
       renderItem={renderTable}
       onReorder={actions.reorderTables}
-      style={style}
+      {...listProps}
     />
   );
 }

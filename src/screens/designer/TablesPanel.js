@@ -10,19 +10,27 @@ import {
   ListRow,
   Sheet,
 } from '../../components/ui/index.js';
-import { createStyles } from '../../theme/index.js';
+import { createStyles, useLayout } from '../../theme/index.js';
 import { PanelHeader } from './PanelHeader.js';
 import { TableList } from './TableList.js';
 
-/** The tablet's column of tables. */
-export function TablesPanel({ onNew, style, ...listProps }) {
+// Above the fields, the list takes at most this many rows. The half row shows that it scrolls.
+const stackedRowCount = 3.5;
+
+/** The tablet's list of tables. */
+export function TablesPanel({ onNew, ...listProps }) {
   const styles = useStyles();
+  const { isWide } = useLayout();
   return (
-    <Card padding="none" style={style}>
+    <Card padding="none" style={isWide && styles.column}>
       <PanelHeader title="Tables" subtitle={listProps.workspace.name}>
         <IconButton icon="plus" variant="round" accessibilityLabel="New table" onPress={onNew} />
       </PanelHeader>
-      <TableList {...listProps} style={styles.list} />
+      <TableList
+        {...listProps}
+        maximumRowCount={isWide ? undefined : stackedRowCount}
+        style={styles.list}
+      />
     </Card>
   );
 }
@@ -69,6 +77,7 @@ export function TableSwitcher({ table, onNew, onOpen, ...listProps }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  column: { width: '41%' },
   list: { marginHorizontal: spacing.xs, marginBottom: spacing.xs },
   sheetContent: { paddingLeft: spacing.sm, paddingRight: spacing.sm, paddingBottom: spacing.sm },
 }));

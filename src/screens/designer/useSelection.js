@@ -15,11 +15,11 @@ function useShownRecord(records, id) {
 }
 
 /**
- * Holds the open table and field. The first table is open by default, and on a wide window its
+ * Holds the open table and field. The first table is open by default, and on a tablet its
  * first field. `open` asks the editor at `editorRef` about unsaved edits; `select` does not.
  */
 export function useSelection({ workspaceId, tables, initialSelection }) {
-  const { isWide } = useLayout();
+  const { isCompact } = useLayout();
   const editorRef = useRef(null);
   const [selection, select] = useState(initialSelection);
 
@@ -28,7 +28,7 @@ export function useSelection({ workspaceId, tables, initialSelection }) {
   const fieldsQuery = useFields(workspaceId, table?.id);
   const shownField = useShownRecord(fieldsQuery.data, selection.fieldId);
   const isNewField = selection.fieldId === newFieldId;
-  const hasDefaultField = isWide && !isNewField && !shownTable.isDeleted;
+  const hasDefaultField = !isCompact && !isNewField && !shownTable.isDeleted;
   const field = shownField.record ?? (hasDefaultField ? fieldsQuery.data?.[0] : null) ?? null;
 
   async function confirmLeave() {
@@ -37,6 +37,11 @@ export function useSelection({ workspaceId, tables, initialSelection }) {
 
   async function open(nextSelection) {
     if (await confirmLeave()) select(nextSelection);
+  }
+
+  /** Keeps the open table and field open even when they stop being the defaults. */
+  function pin() {
+    select({ tableId: table.id, fieldId: isNewField ? newFieldId : field?.id });
   }
 
   return {
@@ -50,5 +55,6 @@ export function useSelection({ workspaceId, tables, initialSelection }) {
     confirmLeave,
     open,
     select,
+    pin,
   };
 }

@@ -49,11 +49,13 @@ export function useStructureActions({ workspaceId, tablesQuery, selection }) {
 
     // A list shows its new order only until these settle, so they wait for the query.
     async reorderTables(tables) {
+      selection.pin();
       await runReorderTables({ tableIds: listIds(tables) });
       await tablesQuery.refetch();
     },
 
     async reorderFields(fields) {
+      selection.pin();
       await runReorderFields({ tableId, fieldIds: listIds(fields) });
       await selection.fieldsQuery.refetch();
     },

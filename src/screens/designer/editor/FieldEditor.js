@@ -47,7 +47,7 @@ export function FieldEditor({
   onClose,
 }) {
   const styles = useStyles();
-  const { isCompact, isMedium } = useLayout();
+  const { isCompact } = useLayout();
   const bottomOffset = useBottomInset() + useScreenPadding().paddingBottom;
   const usageQuery = useFieldUsage(field);
   const usage = deletion ? undefined : usageQuery.data;
@@ -99,7 +99,6 @@ export function FieldEditor({
             onPress={onDelete}
           />
         )}
-        {isMedium && <IconButton icon="close" accessibilityLabel="Close field" onPress={onClose} />}
       </PanelHeader>
       {deletion && (
         <Banner

@@ -9,7 +9,7 @@ function describeType({ field, values, usage }) {
   if (!usage?.valueCount || !isTypeChange(field, values)) {
     return typeDesigns[values.type].description;
   }
-  return `Before it saves, you’ll see what happens to the ${formatCount(usage.valueCount, 'value')} in this field.`;
+  return `You’ll see what happens to its ${formatCount(usage.valueCount, 'value')} before anything changes.`;
 }
 
 function describeRequired({ values, usage }) {

@@ -5,7 +5,7 @@ import { AppText, Icon, Touchable } from '../../../components/ui/index.js';
 import { getFieldTypeIcon } from '../../../components/values/fieldTypeIcons.js';
 import { createStyles, useLayout } from '../../../theme/index.js';
 
-const minimumOptionWidth = 60;
+const minimumOptionWidth = 56;
 
 export function TypePicker({ value, onChange }) {
   const styles = useStyles();

@@ -29,6 +29,10 @@ export function useFieldForm({ field, fields, onEdit }) {
   const nameError =
     !field || 'name' in changes ? getFieldNameProblem(values.name, otherFields) : null;
 
+  const isEdited = hasOptionErrors || Object.keys(changes).length > 0;
+  // After every edit was taken back, the form follows the saved field again.
+  if (!isEdited && field && field !== baseField) setEdit(null);
+
   function updateDraft(getDraftChanges) {
     onEdit();
     setEdit((currentEdit) => {
@@ -44,7 +48,7 @@ export function useFieldForm({ field, fields, onEdit }) {
     nameError,
     optionErrors,
     isValid: !nameError && !hasOptionErrors,
-    isEdited: hasOptionErrors || Object.keys(changes).length > 0,
+    isEdited,
     isOutdated: Boolean(field) && (field.revisionId ?? null) !== (baseField.revisionId ?? null),
     changeDraft: (draftChanges) => updateDraft(() => draftChanges),
     changeOptions: (formChanges) =>

@@ -9,7 +9,10 @@ import { listNewLabels } from './choices.js';
 const exampleCount = 4;
 
 function describeLabels(labels, isComplete) {
-  const examples = labels.slice(0, exampleCount).join(', ');
+  const examples = labels
+    .slice(0, exampleCount)
+    .map((label) => `“${label}”`)
+    .join(', ');
   const otherCount = labels.length - exampleCount;
   const list = otherCount > 0 ? `${examples} and ${otherCount.toLocaleString()} more` : examples;
   return isComplete ? list : `${list}. Other values are too long or too many for a list.`;

@@ -22,7 +22,7 @@ export function RemovedChoicesNotice({ field, usage, choices, onChange }) {
         key={choice.id}
         tone="warning"
         title={`“${choice.label}” is in ${formatCount(rowCount, 'row')}`}
-        message="When you save, you choose whether to move them to another choice or clear them."
+        message="When you save, you decide whether another choice replaces it."
         actions={canRestore ? [{ label: 'Put it back', onPress: () => restoreChoice(choice) }] : []}
       />
     );

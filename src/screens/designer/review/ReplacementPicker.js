@@ -6,8 +6,8 @@ import { createStyles } from '../../../theme/index.js';
 import { findChoiceByLabel } from '../options/choices.js';
 
 const actionOptions = [
-  { value: 'move', label: 'Move them' },
-  { value: 'clear', label: 'Clear them' },
+  { value: 'move', label: 'Replace it' },
+  { value: 'clear', label: 'Clear it' },
 ];
 
 /**
@@ -37,12 +37,12 @@ export function ReplacementPicker({ choice, rowCount, choices, value, error, onC
       )}
       {isClearing ? (
         <AppText variant="secondary" color="textSecondary">
-          “{choice.label}” is taken out of those rows. Everything else in them stays.
+          “{choice.label}” is cleared wherever it is used. Everything else stays.
         </AppText>
       ) : (
         <SelectField
           accessibilityLabel={`Move ${choice.label} to`}
-          placeholder="Choose where to move them"
+          placeholder="Move to another choice"
           options={choices.map(({ id, label, color }) => ({ value: id, label, color }))}
           value={value ?? null}
           error={value ? null : error}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Banner, Button, Sheet } from '../../../components/ui/index.js';
 import { useConversionPreview } from '../../../data/tables/fieldValueHooks.js';
+import { createStyles } from '../../../theme/index.js';
 import { findChoiceByLabel } from '../options/choices.js';
 import { describeType, isTypeChange, listRemovedChoicesInUse } from './changeReview.js';
 import { ConversionSummary } from './ConversionSummary.js';
@@ -21,6 +22,7 @@ export function ReviewSheet({
   onConfirm,
   onDismiss,
 }) {
+  const styles = useStyles();
   const { choices } = definition.options;
   const [answers, setAnswers] = useState({});
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
@@ -45,11 +47,13 @@ export function ReviewSheet({
 
   return (
     <Sheet
-      title={changesType ? `Convert “${field.name}”?` : 'What happens to these rows?'}
+      size="small"
+      contentStyle={styles.content}
+      title={changesType ? `Convert “${field.name}”?` : 'Remove a choice that’s in use?'}
       subtitle={
         changesType
           ? `${describeType(field)} → ${describeType(definition)}`
-          : `They have a choice that you removed from “${field.name}”.`
+          : `Decide what its rows get in “${field.name}”.`
       }
       onDismiss={onDismiss}
       footer={
@@ -75,7 +79,7 @@ export function ReviewSheet({
           key={choice.id}
           {...{ choice, rowCount, choices }}
           value={replacementIds[choice.id]}
-          error={hasTriedToConfirm && 'Choose where to move them'}
+          error={hasTriedToConfirm && 'Pick the choice that replaces it'}
           onChange={(choiceId) => setAnswers({ ...answers, [choice.id]: choiceId })}
         />
       ))}
@@ -84,8 +88,12 @@ export function ReviewSheet({
       )}
       <Banner
         icon="history"
-        message="Nothing is destroyed. Your server keeps every original value in its row’s history."
+        message="Nothing is lost: the original values stay in each row’s history on your server."
       />
     </Sheet>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: spacing.md, paddingTop: spacing.md },
+}));
