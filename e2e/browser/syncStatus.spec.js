@@ -108,7 +108,7 @@ test('offers Sign in when the server has ended the session', async ({ server, op
 
   await device.setAirplaneMode(false);
 
-  await expect(page.getByRole('heading', { name: 'Your session has expired' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your session has ended' })).toBeVisible();
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page).toHaveURL(/\/sign-in$/);
 });

@@ -13,7 +13,7 @@ test('members', async ({ device, server, saveScreenshot }) => {
   }
   await signInAndSync(device, priya);
   await page.goto(`/workspaces/${workspace.id}/members`);
-  await expect(page.getByText('Up to date')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Sync status: Up to date' })).toBeVisible();
   await saveScreenshot('list');
 
   await page.getByRole('button', { name: 'Change access for Marco Rossi' }).click();

@@ -57,6 +57,6 @@ test('expired session', async ({ device, server, saveScreenshot }) => {
 
   await expireSessions(server, user);
   await page.getByRole('button', { name: 'Sync now' }).click();
-  await expect(page.getByRole('heading', { name: 'Your session has expired' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your session has ended' })).toBeVisible();
   await saveScreenshot('session-expired');
 });

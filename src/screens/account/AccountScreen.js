@@ -12,6 +12,8 @@ import { SignOutCard } from './SignOutCard.js';
 
 const [blue, teal, , , violet] = accentColors;
 
+const minimumWidthForIcons = 360;
+
 const appearanceOptions = [
   { value: 'system', label: 'System', icon: 'theme-light-dark' },
   { value: 'light', label: 'Light', icon: 'white-balance-sunny' },
@@ -20,11 +22,17 @@ const appearanceOptions = [
 
 function AppearanceCard() {
   const [appearance, setAppearance] = useAppearance();
+  const { width, fontScale } = useLayout();
+  const hasRoomForIcons = width / fontScale >= minimumWidthForIcons;
   return (
     <Card title="Appearance">
       <SegmentedControl
         accessibilityLabel="Appearance"
-        options={appearanceOptions}
+        options={
+          hasRoomForIcons
+            ? appearanceOptions
+            : appearanceOptions.map(({ value, label }) => ({ value, label }))
+        }
         value={appearance}
         onChange={setAppearance}
       />
@@ -68,7 +76,7 @@ export function AccountScreen() {
         <Banner
           tone="warning"
           icon="lock-clock"
-          title="Your session has expired"
+          title="Your session has ended"
           message="Your work is saved on this device and syncs after you sign in."
           actions={[{ label: 'Sign in', onPress: () => router.push('/sign-in') }]}
         />

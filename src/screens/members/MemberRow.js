@@ -64,11 +64,9 @@ export function MemberRow({ workspace, member, isEditable }) {
     <View role="group" accessibilityLabel={name} style={[styles.row, styles.member]}>
       <Avatar name={name} colorKey={member.userId} isMuted={isInvited} size={40} />
       <View style={styles.fill}>
-        <AppText variant="itemTitle" numberOfLines={2}>
-          {isSelf ? `${name} (you)` : name}
-        </AppText>
+        <AppText variant="itemTitle">{isSelf ? `${name} (you)` : name}</AppText>
         {subtitle ? (
-          <AppText variant="metadata" color="textSecondary" numberOfLines={2}>
+          <AppText variant="metadata" color="textSecondary">
             {subtitle}
           </AppText>
         ) : null}

@@ -15,7 +15,7 @@ const noticesByConnection = {
   expired: {
     tone: 'warning',
     icon: 'lock-clock',
-    title: 'Your session has expired',
+    title: 'Your session has ended',
     message: 'Sign in again to change who has access.',
   },
 };

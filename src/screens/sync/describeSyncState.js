@@ -12,7 +12,7 @@ export function describeSyncState(status, { isDownloading }) {
 
   if (connection === 'expired') {
     const message = `Sign in again to sync. ${savedHere}`;
-    return createState('lock-clock', orange, 'Your session has expired', message);
+    return createState('lock-clock', orange, 'Your session has ended', message);
   }
   if (connection === 'offline') {
     return createState('cloud-off-outline', orange, 'You’re offline', savedHere);

@@ -13,7 +13,7 @@ test.each([
   [{ failedCount: 2 }, 'Some changes didn’t sync'],
   [{ lastSyncedAt: null }, 'Downloading'],
   [{ connection: 'offline', failedCount: 2 }, 'You’re offline'],
-  [{ connection: 'expired' }, 'Your session has expired'],
+  [{ connection: 'expired' }, 'Your session has ended'],
 ])('sums up %j', (overrides, expectedTitle) => {
   const state = describeSyncState({ ...syncedStatus, ...overrides }, { isDownloading: false });
 
