@@ -1,7 +1,7 @@
 import { compileCondition } from '@fieldstone/domain';
 
 import { getIndexKey } from '../rowIndex.js';
-import { createRawSql, joinWithAnd, sql } from './sql.js';
+import { createRawSql, joinSql, joinWithAnd, sql } from './sql.js';
 
 const predicateBuilders = {
   empty: (field) => sql`${createValueSql(field)} IS NULL`,
@@ -61,5 +61,11 @@ function createOperandSql(operand) {
 }
 
 function createChoiceSetSql(choiceIds) {
+  // SQLite compares with up to two values directly. A longer list would only use up parameters.
+  if (choiceIds.length <= 2)
+    return sql`(${joinSql(
+      choiceIds.map((id) => sql`${id}`),
+      ', ',
+    )})`;
   return sql`(SELECT value FROM json_each(${JSON.stringify(choiceIds)}))`;
 }
