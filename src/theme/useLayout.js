@@ -3,6 +3,7 @@ import { spacing } from './metrics.js';
 
 const mediumMinimumWidth = 760;
 const wideMinimumWidth = 1000;
+const shortWindowHeight = 500;
 
 export function getWidthClass({ width, fontScale }) {
   const effectiveWidth = width / fontScale;
@@ -10,7 +11,10 @@ export function getWidthClass({ width, fontScale }) {
   return effectiveWidth >= mediumMinimumWidth ? 'medium' : 'compact';
 }
 
-/** Classifies the window by width divided by font scale. `gap` is the space between cards. */
+/**
+ * Classifies the window by width divided by font scale. `isShort` is true for a phone in landscape.
+ * `gap` is the space between cards.
+ */
 export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const widthClass = getWidthClass({ width, fontScale });
@@ -20,6 +24,7 @@ export function useLayout() {
     isCompact,
     isMedium: widthClass === 'medium',
     isWide: widthClass === 'wide',
+    isShort: height < shortWindowHeight,
     width,
     height,
     fontScale,

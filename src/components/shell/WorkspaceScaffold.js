@@ -23,7 +23,8 @@ function WorkspaceScreen({
   ...screenProps
 }) {
   const styles = useStyles();
-  const { isCompact, isMedium, isWide } = useLayout();
+  const { isCompact, isMedium, isShort } = useLayout();
+  const hasTabsBelowHeader = isMedium && !isShort;
   const { getActions, editSheet } = useWorkspaceActions({ onRemoved: openWorkspaceList });
 
   const tabs = (
@@ -49,11 +50,11 @@ function WorkspaceScreen({
         leading={!isCompact && icon}
         title={(isCompact && compactTitle) || workspace.name}
         subtitle={<SyncSubtitle workspaceId={workspace.id} />}
-        belowHeader={isMedium && tabs}
+        belowHeader={hasTabsBelowHeader && tabs}
         actions={
           <>
             {isCompact ? compactActions : actions}
-            {isWide && <View style={styles.headerTabs}>{tabs}</View>}
+            {!isCompact && !hasTabsBelowHeader && <View style={styles.headerTabs}>{tabs}</View>}
             <ActionMenu
               title={workspace.name}
               accessibilityLabel="Workspace actions"

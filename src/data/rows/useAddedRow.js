@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { getRows } from '../../database/rows.js';
 import { useLiveQuery } from '../runtime/useLiveQuery.js';
-import { useListMatchingRowIds } from './rowQueryHooks.js';
+import { useFindRowIndex } from './rowQueryHooks.js';
 
 async function getNewestRow(reader, tableId) {
   const newest = await reader.getFirst(
@@ -19,12 +19,11 @@ async function getNewestRow(reader, tableId) {
 
 /**
  * Returns `{ id, index }` of the row last added on this device since the hook mounted, or null.
- * `index` is its position among the rows of `query` at that moment: -1 when it is filtered out, and
- * Infinity when it is the last.
+ * `index` is its position among the rows of `query` at that moment, or -1 when it is filtered out.
  */
 export function useAddedRow(query) {
-  const { workspaceId, tableId, search, conditions, sorts } = query;
-  const listCommand = useListMatchingRowIds();
+  const { workspaceId, tableId } = query;
+  const findCommand = useFindRowIndex();
   const [addedRow, setAddedRow] = useState(null);
   const latestCreatedAt = useRef(null);
   const { data: newestRow } = useLiveQuery({
@@ -35,9 +34,8 @@ export function useAddedRow(query) {
   });
 
   const locateRow = useEffectEvent(async (id) => {
-    const isInCreationOrder = !search && conditions.length === 0 && sorts.length === 0;
-    const index = isInCreationOrder ? Infinity : (await listCommand.run(query)).result?.indexOf(id);
-    setAddedRow({ id, index: index ?? -1 });
+    const { result: index = -1 } = await findCommand.run({ query, rowId: id });
+    setAddedRow({ id, index });
   });
 
   useEffect(() => {

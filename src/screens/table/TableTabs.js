@@ -2,13 +2,12 @@ import { View } from 'react-native';
 
 import { IconButton, UnderlineTabs } from '../../components/ui/index.js';
 import { useTableRowCounts } from '../../data/rows/rowQueryHooks.js';
-import { createStyles } from '../../theme/index.js';
-import { useIsShortWindow } from './useIsShortWindow.js';
+import { createStyles, useLayout } from '../../theme/index.js';
 
 /** The tablet's row of tables. `actions` are `{ label, icon, onPress }` for the open table. */
 export function TableTabs({ workspaceId, tables, tableId, actions = [], onOpenTable, onNewTable }) {
   const styles = useStyles();
-  const isShortWindow = useIsShortWindow();
+  const { isShort } = useLayout();
   const { data: rowCounts } = useTableRowCounts(workspaceId);
   const tabs = tables.map(({ id, name }) => ({
     value: id,
@@ -27,7 +26,7 @@ export function TableTabs({ workspaceId, tables, tableId, actions = [], onOpenTa
       />
       {onNewTable && <IconButton icon="plus" accessibilityLabel="New table" onPress={onNewTable} />}
       <View style={styles.actions}>
-        {!isShortWindow &&
+        {!isShort &&
           actions.map(({ label, ...action }) => (
             <IconButton key={action.icon} accessibilityLabel={label} {...action} />
           ))}

@@ -3,7 +3,6 @@ import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles, useLayout, useTheme } from '../../../theme/index.js';
-import { useIsShortWindow } from '../useIsShortWindow.js';
 import { useStableCallback } from '../useStableCallback.js';
 import { GridFooter } from './GridFooter.js';
 import { GridHeader } from './GridHeader.js';
@@ -47,11 +46,11 @@ export function Grid({
 }) {
   const { spacing } = useTheme();
   const styles = useStyles();
-  const isShortWindow = useIsShortWindow();
+  const { fontScale, isShort } = useLayout();
   const bodyRef = useRef(null);
   const guideX = useSharedValue(null);
 
-  const rowHeight = getRowHeight(useLayout().fontScale);
+  const rowHeight = getRowHeight(fontScale);
   const { rowCount } = rowWindow;
   const { scrollRef, firstIndex, sectionRowCount, scrollToIndex } = useRowScroll({
     rowCount,
@@ -152,9 +151,7 @@ export function Grid({
         </ScrollView>
         <FrozenEdgeShadow left={frozenColumn.width} scrollX={scrollX} />
       </View>
-      {!isShortWindow && (
-        <GridFooter {...bandProps} summary={summary} height={rowHeight - spacing.sm} />
-      )}
+      {!isShort && <GridFooter {...bandProps} summary={summary} height={rowHeight - spacing.sm} />}
       {rowCount > rowsPerSection && (
         <SectionPager firstIndex={firstIndex} rowCount={rowCount} onChange={scrollToIndex} />
       )}

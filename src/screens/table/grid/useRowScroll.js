@@ -13,7 +13,7 @@ export function useRowScroll({ rowCount, rowHeight, scrollResetKey, addedRow }) 
   if (target.scrollResetKey !== scrollResetKey) {
     setTarget({ scrollResetKey, addedRow, index: 0 });
   } else if (target.addedRow !== addedRow && addedRow.index >= 0) {
-    setTarget({ scrollResetKey, addedRow, index: Math.min(addedRow.index, rowCount - 1) });
+    setTarget({ scrollResetKey, addedRow, index: addedRow.index });
   }
 
   const targetIndex = Math.max(0, Math.min(target.index, rowCount - 1));
