@@ -15,7 +15,7 @@ function getContrast(foreground, background) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const surfaces = ['page', 'card', 'raised', 'muted', 'inset', 'selected'];
+const surfaces = ['page', 'card', 'raised', 'muted', 'inset', 'boardColumn', 'selected'];
 const textColors = ['text', 'textSecondary', 'accentText', 'error', 'warning', 'success'];
 const colorPairs = [
   ...textColors.flatMap((textColor) => surfaces.map((surface) => [textColor, surface])),

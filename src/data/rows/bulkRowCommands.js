@@ -1,6 +1,7 @@
 import { areValuesEqual, convertValue, validateValue } from '@fieldstone/domain';
 
 import { getRows } from '../../database/rows.js';
+import { CommandError } from '../runtime/CommandError.js';
 import { listFields } from '../tables/tableQueries.js';
 import { createRows, updateRows } from './rowCommands.js';
 import { getRowViews } from './rowView.js';
@@ -34,4 +35,12 @@ export async function setValueInRows(session, { workspaceId, rowIds, field, data
     rowId,
     values: { [field.id]: previousData },
   }));
+}
+
+/** Like `setValueInRows` for one row, which is refused when it has been deleted in the meantime. */
+export async function setRowValue(session, { rowId, ...parameters }) {
+  const rows = await session.database.read((reader) => getRows(reader, [rowId]));
+  const row = rows.get(rowId);
+  if (!row || row.deletedAt) throw new CommandError({ reason: 'This row was deleted' });
+  return setValueInRows(session, { rowIds: [rowId], ...parameters });
 }

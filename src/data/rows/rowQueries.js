@@ -158,11 +158,19 @@ async function findRows(reader, query, { fields, sortKeys, values }) {
   const exactResult = await getSearchResult(words.map((word) => [word]));
   const correctedTerms =
     exactResult.rowCount === 0 &&
+    !(await hasExactMatchInAnyGroup(reader, query, fields)) &&
     (await correctSearchWords(reader, words, { tableFilter, fields, context, isFiltered }));
   if (!correctedTerms) return { ...exactResult, isFuzzy: false };
 
   const fuzzyResult = await getSearchResult(correctedTerms);
   return { ...fuzzyResult, isFuzzy: fuzzyResult.rowCount > 0 };
+}
+
+// A search is corrected for all groups or for none, so that they add up to the ungrouped result.
+async function hasExactMatchInAnyGroup(reader, query, fields) {
+  if (!query.group || !query.search) return false;
+  const { rowCount, isFuzzy } = await findSortedRows(reader, { ...query, group: null }, fields);
+  return rowCount > 0 && !isFuzzy;
 }
 
 async function createTableFilter(reader, tableId) {

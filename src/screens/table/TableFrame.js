@@ -3,37 +3,63 @@ import { View } from 'react-native';
 import { useBottomInset } from '../../components/shell/screenInsets.js';
 import { Card } from '../../components/ui/index.js';
 import { createStyles, useLayout } from '../../theme/index.js';
-import { useIsShortWindow } from './useIsShortWindow.js';
 
 /**
  * Arranges a table's parts. A tablet has all of them in one card. A phone has no `tabs`, and its
  * `controls` lie on the page above the card. The tree is the same, so rotation keeps all state.
+ * With `isContentOnPage`, the children bring their own surfaces and get no card.
  */
-export function TableFrame({ tabs, controls, children }) {
+export function TableFrame({ tabs, controls, isContentOnPage = false, children }) {
   const styles = useStyles();
-  const { isCompact } = useLayout();
-  const isSingleBar = useIsShortWindow() && !isCompact;
+  const { isCompact, isShort, gap } = useLayout();
+  const isSingleBar = isShort && !isCompact;
   const bottomInset = useBottomInset();
+  const hasSharedCard = !isCompact && !isContentOnPage;
+  const hasHeaderCard = !isCompact && isContentOnPage;
   return (
-    <View style={[styles.fill, isCompact ? { marginBottom: bottomInset } : styles.surface]}>
-      <View style={isSingleBar && styles.singleBar}>
+    <View
+      style={[
+        styles.fill,
+        isCompact && { marginBottom: bottomInset },
+        hasSharedCard && styles.surface,
+      ]}
+    >
+      <View
+        style={[
+          isSingleBar && styles.singleBar,
+          hasHeaderCard && [styles.surface, { marginBottom: gap }],
+        ]}
+      >
         {!isCompact && tabs && (
-          <View style={[styles.tabs, isSingleBar && styles.inlineTabs]}>{tabs}</View>
+          <View
+            style={[
+              styles.tabs,
+              isSingleBar && styles.inlineTabs,
+              isSingleBar && hasHeaderCard && styles.undivided,
+            ]}
+          >
+            {tabs}
+          </View>
         )}
         {controls && (
           <View
             style={[
               isCompact ? styles.pageControls : styles.cardControls,
               isSingleBar && styles.inlineControls,
+              hasHeaderCard && styles.undivided,
             ]}
           >
             {controls}
           </View>
         )}
       </View>
-      <Card padding="none" style={[styles.fill, !isCompact && styles.nestedCard]}>
-        {children}
-      </Card>
+      {isContentOnPage ? (
+        children
+      ) : (
+        <Card padding="none" style={[styles.fill, !isCompact && styles.nestedCard]}>
+          {children}
+        </Card>
+      )}
     </View>
   );
 }
@@ -48,6 +74,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     boxShadow: 'none',
   },
   tabs: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+  undivided: { borderBottomWidth: 0 },
   singleBar: { flexDirection: 'row' },
   inlineTabs: { flex: 1, justifyContent: 'flex-end' },
   inlineControls: { flex: 2, padding: spacing.xs, paddingRight: spacing.sm },

@@ -9,6 +9,9 @@ import { useRowWindow } from '../../data/rows/useRowWindow.js';
 import { getErrorMessage } from '../../data/runtime/CommandError.js';
 import { useTableView } from '../../data/views/viewHooks.js';
 import { useLayout } from '../../theme/index.js';
+import { findGroupField } from './cards/boardColumns.js';
+import { CardBoard } from './cards/CardBoard.js';
+import { NoGroupFieldState } from './cards/NoGroupFieldState.js';
 import { ColumnsSheet } from './grid/ColumnsSheet.js';
 import { Grid } from './grid/Grid.js';
 import { SelectionBar } from './selection/SelectionBar.js';
@@ -38,6 +41,8 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
   const [isColumnsSheetOpen, setIsColumnsSheetOpen] = useState(false);
   const search = useDeferredValue(searchText.trim());
   const { conditions, sorts } = view;
+  const isGrid = view.layout === 'grid';
+  const groupField = isGrid ? undefined : findGroupField({ fields, view, table });
   const query = useMemo(
     () => ({ workspaceId, tableId, search, conditions, sorts }),
     [workspaceId, tableId, search, conditions, sorts],
@@ -45,9 +50,10 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
   const rowWindow = useRowWindow(query);
   const { data: summary } = useRowSummary(query);
   const addedRow = useAddedRow(query);
-  const selection = useRowSelection({ isAllowed: canWrite });
+  const selection = useRowSelection({ isAllowed: canWrite && isGrid });
 
   const hasRows = rowWindow.rowCount > 0;
+  const isBoardShown = Boolean(groupField) && hasRows && !rowWindow.error;
   const hasFilters = conditions.length > 0;
   const hiddenCount = fields.slice(1).filter(({ id }) => view.hiddenFieldIds.includes(id)).length;
   const openNewRow = canWrite ? () => rowDetail.openNewRow() : undefined;
@@ -67,13 +73,14 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
   }
 
   const actions = [
-    canWrite && {
-      label: 'Select rows',
-      icon: 'checkbox-multiple-marked-outline',
-      disabled: !hasRows || selection.isActive,
-      onPress: () => startSelection([]),
-    },
-    {
+    isGrid &&
+      canWrite && {
+        label: 'Select rows',
+        icon: 'checkbox-multiple-marked-outline',
+        disabled: !hasRows || selection.isActive,
+        onPress: () => startSelection([]),
+      },
+    isGrid && {
       label: hiddenCount > 0 ? `Columns, ${hiddenCount} hidden` : 'Columns',
       icon: hiddenCount > 0 ? 'eye-off-outline' : 'eye-outline',
       isActive: hiddenCount > 0,
@@ -94,6 +101,7 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
     }
     if (rowWindow.isPending) return <GridSkeleton />;
     if (!hasRows) return renderEmptyState();
+    if (!isGrid) return renderCards();
 
     const canEditInPlace = canWrite && !isCompact && !selection.isActive && !rowDetail.rowId;
     const toggleRow = (row) => selection.toggleRow(row.id);
@@ -109,6 +117,26 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
         onPressRow={selection.isActive ? toggleRow : (row) => rowDetail.openRow(row.id)}
         onLongPressRow={canWrite ? selectRow : undefined}
         onEditCell={canEditInPlace ? onEditCell : undefined}
+      />
+    );
+  }
+
+  function renderCards() {
+    if (!groupField) {
+      return (
+        <NoGroupFieldState
+          onAddField={editField && (() => editField('new'))}
+          onShowGrid={() => updateView({ layout: 'grid' })}
+        />
+      );
+    }
+    return (
+      <CardBoard
+        key={groupField.id}
+        {...{ query, fields, groupField, canWrite }}
+        selectedRowId={rowDetail.rowId}
+        onOpenRow={rowDetail.openRow}
+        onCreateRow={rowDetail.openNewRow}
       />
     );
   }
@@ -130,7 +158,7 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
         <SelectionBar {...{ query, fields, selection }} rowCount={rowWindow.rowCount} />
       ) : (
         <TableToolbar
-          {...{ fields, view, actions }}
+          {...{ fields, view, groupField, actions }}
           search={searchText}
           totalCount={summary?.totalCount}
           onSearch={setSearchText}
@@ -147,7 +175,11 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
   );
 
   return (
-    <TableFrame tabs={<TableTabs {...tabsProps} actions={actions} />} controls={controls}>
+    <TableFrame
+      tabs={<TableTabs {...tabsProps} actions={actions} />}
+      controls={controls}
+      isContentOnPage={isBoardShown}
+    >
       {renderRows()}
       <ColumnsSheet
         visible={isColumnsSheetOpen}

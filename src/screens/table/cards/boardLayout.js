@@ -1,0 +1,53 @@
+const minimumColumnWidth = 244;
+const maximumColumnWidth = 380;
+// The visible part of the next column, which shows that the board scrolls.
+const previewWidth = 28;
+const edgeWidth = 56;
+
+/**
+ * Divides the board's `width` among whole columns. `stride` is the distance between their left
+ * edges, and `isPaged` is true when only one fits.
+ */
+export function getBoardLayout({ width, height, columnCount, gap, fontScale }) {
+  const scale = Math.max(1, fontScale);
+  const minimumStride = minimumColumnWidth * scale + gap;
+  const areAllVisible = columnCount === 1 || columnCount * minimumStride <= width + gap;
+  const visibleCount = areAllVisible
+    ? columnCount
+    : Math.max(1, Math.floor((width - previewWidth) / minimumStride));
+  const usableWidth = areAllVisible ? width + gap : width - previewWidth;
+  const stride = Math.floor(Math.min(usableWidth / visibleCount, maximumColumnWidth * scale + gap));
+  const contentWidth = columnCount * stride - gap;
+  return {
+    width,
+    height,
+    columnCount,
+    visibleCount,
+    stride,
+    contentWidth,
+    columnWidth: stride - gap,
+    maximumOffset: Math.max(0, contentWidth - width),
+    isPaged: visibleCount === 1,
+  };
+}
+
+/** Returns the index of the column nearest to `point`, or -1 above and below the board. */
+export function getColumnIndexAt(layout, point, scrollOffset) {
+  'worklet';
+  if (point.y < 0 || point.y > layout.height) return -1;
+  const index = Math.floor((point.x + scrollOffset) / layout.stride);
+  return Math.max(0, Math.min(index, layout.columnCount - 1));
+}
+
+/** Returns the scroll offset that is closest to putting the column at the left edge. */
+export function getColumnOffset(layout, index) {
+  'worklet';
+  return Math.max(0, Math.min(index * layout.stride, layout.maximumOffset));
+}
+
+/** Returns how deep `x` is in an edge zone: from -1 at the left edge to 1 at the right, else 0. */
+export function getEdgeDepth(layout, x) {
+  'worklet';
+  if (x < edgeWidth) return Math.max(-1, (x - edgeWidth) / edgeWidth);
+  return Math.max(0, Math.min(1, (x - layout.width + edgeWidth) / edgeWidth));
+}
