@@ -1,7 +1,7 @@
 import { getZonedDateTime, isInstant, isTimeZone } from './dates.js';
 import { fieldTypes } from './fieldTypes/index.js';
 import { findChoice } from './fieldTypes/list.js';
-import { hasOnlyProperties, isPlainObject } from './guards.js';
+import { hasOnlyProperties, isPlainObject, isUuid } from './guards.js';
 import { formatEditableNumber } from './numbers.js';
 import { isShortText } from './text.js';
 
@@ -100,8 +100,11 @@ function resolveChoiceId(field, choiceId) {
 }
 
 function formatAsText(field, data, settings) {
-  if (Array.isArray(data))
-    return data.map((part) => formatAsText(field, part, settings)).join(', ');
+  if (Array.isArray(data)) {
+    // An id that has no label is an attachment's, and files convert to nothing.
+    const labels = data.map((part) => formatAsText(field, part, settings));
+    return labels.filter((label, index) => label !== data[index] || !isUuid(label)).join(', ');
+  }
   if (typeof data === 'boolean') return data ? 'Yes' : 'No';
   if (typeof data === 'number') return formatEditableNumber(data, settings.decimalSeparator);
   if (typeof data !== 'string') return '';

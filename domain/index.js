@@ -6,6 +6,7 @@ export * from './conditions/sorts.js';
 export * from './conversion.js';
 export * from './dates.js';
 export * from './failures.js';
+export { listFileChanges } from './fieldTypes/file.js';
 export * from './fieldTypes/index.js';
 export { findChoice, getChoiceLabelKey } from './fieldTypes/list.js';
 export * from './guards.js';

@@ -11,7 +11,7 @@ import { addDays, getDayStart, getPeriodRange } from './periods.js';
  */
 
 const isEmpty = { label: 'is empty', operand: 'none', createPredicate: () => ({ kind: 'empty' }) };
-const emptinessOperators = { isEmpty, isNotEmpty: negateOperator('is not empty', isEmpty) };
+export const emptinessOperators = { isEmpty, isNotEmpty: negateOperator('is not empty', isEmpty) };
 
 const textContains = createTextOperator('contains', (text) => ({ kind: 'contains', text }));
 const textIs = createTextOperator('is', (text) => createComparison('=', text));

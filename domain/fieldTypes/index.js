@@ -1,5 +1,6 @@
 import { checkboxType } from './checkbox.js';
 import { dateType } from './date.js';
+import { fileType } from './file.js';
 import { listType } from './list.js';
 import { numberType } from './number.js';
 import { textType } from './text.js';
@@ -30,4 +31,5 @@ export const fieldTypes = Object.freeze({
   date: dateType,
   list: listType,
   checkbox: checkboxType,
+  file: fileType,
 });

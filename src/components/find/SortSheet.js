@@ -10,6 +10,7 @@ const directionLabelsByType = {
   date: { ascending: 'Earliest first', descending: 'Latest first' },
   list: { ascending: 'List order', descending: 'Reverse order' },
   checkbox: { ascending: 'Unchecked first', descending: 'Checked first' },
+  file: { ascending: 'Fewest first', descending: 'Most first' },
 };
 
 export function SortSheet({ visible, fields, view, onChange, onDismiss }) {

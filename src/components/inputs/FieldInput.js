@@ -1,6 +1,7 @@
 import { getFieldTypeIcon } from '../values/fieldTypeIcons.js';
 import { CheckboxInput } from './CheckboxInput.js';
 import { DateInput } from './DateInput.js';
+import { FileInput } from './FileInput.js';
 import { ListInput } from './ListInput.js';
 import { NumberInput } from './NumberInput.js';
 import { TextValueInput } from './TextValueInput.js';
@@ -11,6 +12,7 @@ const inputsByType = {
   date: DateInput,
   list: ListInput,
   checkbox: CheckboxInput,
+  file: FileInput,
 };
 
 /**

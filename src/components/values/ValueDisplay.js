@@ -50,6 +50,7 @@ const renderersByFieldType = {
   date: TextValue,
   list: ChoicePills,
   checkbox: CheckMark,
+  file: TextValue,
 };
 
 /** Shows a value read-only, and nothing for an empty one. `variant` and `color` apply to text. */

@@ -4,6 +4,7 @@ const iconsByFieldType = {
   date: 'calendar-blank-outline',
   list: 'format-list-bulleted',
   checkbox: 'checkbox-marked-outline',
+  file: 'paperclip',
 };
 
 export function getFieldTypeIcon(type) {

@@ -2,6 +2,7 @@ import { findChoice, isEmptyValue } from '@fieldstone/domain';
 import { useCallback } from 'react';
 
 import { useAdapters } from '../../adapters/AdapterContext.js';
+import { formatCount } from '../format/formatCount.js';
 
 const dayOptions = { day: 'numeric', month: 'short', year: 'numeric' };
 const intlFormatters = new Map();
@@ -53,6 +54,7 @@ const formattersByFieldType = {
       .map((choice) => choice.label)
       .join(', '),
   checkbox: () => 'Yes',
+  file: (field, data) => formatCount(data.length, 'file'),
 };
 
 /**

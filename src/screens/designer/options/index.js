@@ -23,7 +23,7 @@ import { TextOptions } from './TextOptions.js';
  * @property {(options: object) => (string | false)[]} listTraits Short phrases for the field list.
  */
 
-const [blue, teal, orange, rose, violet] = accentColors;
+const [blue, teal, orange, rose, violet, slate] = accentColors;
 const readValidForm = (form) => ({ options: form, errors: {} });
 
 /** @type {Record<string, TypeDesign>} */
@@ -66,6 +66,13 @@ export const typeDesigns = {
   checkbox: {
     color: rose,
     description: 'Yes or no.',
+    createForm: () => ({}),
+    readForm: readValidForm,
+    listTraits: () => [],
+  },
+  file: {
+    color: slate,
+    description: 'Photos and documents.',
     createForm: () => ({}),
     readForm: readValidForm,
     listTraits: () => [],

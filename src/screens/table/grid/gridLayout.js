@@ -25,6 +25,7 @@ const defaultWidthGetters = {
     return multiple ? 220 : clamp(labelLength * headerCharacterWidth + 44, 104, 200);
   },
   checkbox: () => 88,
+  file: () => 156,
 };
 
 export function clamp(value, minimum, maximum) {
