@@ -74,7 +74,7 @@ test('a type change reaches a second device and keeps the originals', async ({
 
   await expect(colleague.page.getByText('12.5', { exact: true }).first()).toBeVisible();
   await expect(colleague.page.getByText('meter broken')).toBeHidden();
-  await expect(colleague.page.getByText('Quarry Lane')).toBeVisible();
+  await expect(getButton(colleague.page, 'Quarry Lane')).toBeVisible();
   expect(await listReplacedValues(server, fixture.table.fields[1])).toEqual([
     '12,5',
     'meter broken',

@@ -5,7 +5,7 @@ import { AppText, Icon, Touchable } from '../../../components/ui/index.js';
 import { getFieldTypeIcon } from '../../../components/values/fieldTypeIcons.js';
 import { createStyles, useLayout } from '../../../theme/index.js';
 
-const minimumOptionWidth = 56;
+const minimumOptionWidth = 54;
 
 export function TypePicker({ value, onChange }) {
   const styles = useStyles();
@@ -24,7 +24,7 @@ export function TypePicker({ value, onChange }) {
             onPress={() => onChange(type)}
             style={[
               styles.option,
-              { flexBasis: minimumOptionWidth * fontScale },
+              { minWidth: minimumOptionWidth * fontScale },
               isSelected && styles.selected,
             ]}
           >
@@ -45,6 +45,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
