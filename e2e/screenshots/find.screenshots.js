@@ -10,6 +10,7 @@ test('filter and sort', async ({ device, saveScreenshot }) => {
 
   await getButton('Filter').click();
   await getButton(/^Show \d+ rows$/).click({ trial: true });
+  const unfilteredLabel = await getButton(/^Show \d+ rows$/).getAttribute('aria-label');
   await saveScreenshot('filter-empty');
 
   await getButton('Filter by Status').click();
@@ -20,6 +21,7 @@ test('filter and sort', async ({ device, saveScreenshot }) => {
   await getButton('Filter by Meter reading').click();
   await getFilter('Meter reading').getByRole('textbox').fill('1..5');
   await expect(page.getByText('Enter a number')).toBeVisible();
+  await expect(getButton(unfilteredLabel)).toBeHidden();
   await saveScreenshot('filter-invalid');
 
   await getFilter('Meter reading').getByRole('textbox').fill('500');
