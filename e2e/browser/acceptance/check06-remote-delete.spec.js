@@ -2,7 +2,7 @@ import { createVisitsFixture } from '../../support/createVisitsFixture.js';
 import { expect, test } from '../support/fixtures.js';
 import { openGrid } from '../support/openGrid.js';
 
-test('a row deleted on device B leaves the grid, count and search of device A', async ({
+test('a row deleted on device B leaves the grid, cards and search of device A', async ({
   server,
   openDevice,
 }) => {
@@ -19,6 +19,10 @@ test('a row deleted on device B leaves the grid, count and search of device A', 
   await expect(deviceA.getRow('North depot')).toBeHidden();
   await expect(deviceA.getRow('Quarry Lane yard')).toBeVisible();
   await expect(deviceA.page.getByText('1 row', { exact: true })).toBeVisible();
+  await deviceA.page.getByRole('radio', { name: 'Cards' }).click();
+  await expect(deviceA.rows).toBeHidden();
+  await expect(deviceA.page.getByRole('button', { name: /^Quarry Lane yard/ })).toBeAttached();
+  await expect(deviceA.page.getByRole('button', { name: /^North depot/ })).toHaveCount(0);
   await deviceA.searchFor('North depot');
   await expect(deviceA.page.getByText('No matching rows')).toBeVisible();
 });
