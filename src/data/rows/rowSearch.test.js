@@ -143,3 +143,23 @@ describe('typos', () => {
     expect(words).toEqual([]);
   });
 });
+
+describe('a search within one group', () => {
+  const similarRows = [
+    { Name: 'Boiler house', Status: 'open' },
+    { Name: 'Bailer shed', Status: 'blocked' },
+  ];
+
+  async function findBlockedNames(search) {
+    const { findNames, fieldsByName } = await createRowQueryFixture(similarRows);
+    return findNames({ search, group: { fieldId: fieldsByName.Status.id, choiceId: 'blocked' } });
+  }
+
+  test('is not corrected when another group has an exact match', async () => {
+    expect(await findBlockedNames('boiler')).toEqual([]);
+  });
+
+  test('is corrected when no group has an exact match', async () => {
+    expect(await findBlockedNames('bailler')).toEqual(['Bailer shed']);
+  });
+});

@@ -45,7 +45,12 @@ export const BoardColumn = memo(function BoardColumn({
           accessibilityLabel={`${label}, ${formatCount(rowCount, 'card')}`}
           style={styles.title}
         >
-          <Pill label={label} color={color} style={!color && styles.emptyValuePill} />
+          <Pill
+            label={label}
+            color={color}
+            isSolid={Boolean(color)}
+            style={!color && styles.emptyValuePill}
+          />
           <AppText variant="secondaryStrong" color="textSecondary" isTabular>
             {rowCount.toLocaleString()}
           </AppText>
@@ -98,5 +103,5 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  emptyValuePill: { backgroundColor: colors.divider },
+  emptyValuePill: { backgroundColor: colors.raised },
 }));

@@ -40,7 +40,7 @@ export function BoardViewport({
   const [sheetCard, setSheetCard] = useState(null);
   const openRow = useStableCallback(onOpenRow);
   const createRow = useStableCallback(onCreateRow);
-  const moveCard = useMoveCard({ workspaceId, groupField });
+  const { moveCard, movedRow } = useMoveCard({ workspaceId, groupField });
   const scroll = useBoardScroll(layout);
   const { scrollRef, firstIndex, onScroll } = scroll;
 
@@ -64,7 +64,7 @@ export function BoardViewport({
         {...{ row, fields, groupFieldId }}
         editor={membersByUserId.get(row.updatedBy)}
         isSelected={row.id === selectedRowId}
-        isLifted={row.id === liftedRowId}
+        isDimmed={row.id === liftedRowId || row === movedRow}
         onOpen={openRow}
         onPressIn={recordPress}
         onRequestMove={canWrite ? setSheetCard : undefined}
@@ -76,6 +76,7 @@ export function BoardViewport({
       membersByUserId,
       selectedRowId,
       liftedRowId,
+      movedRow,
       canWrite,
       openRow,
       recordPress,

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { useScreenPadding } from '../../../components/shell/screenInsets.js';
 import { ErrorState } from '../../../components/ui/index.js';
 import { useGroupCounts } from '../../../data/rows/rowQueryHooks.js';
 import { getErrorMessage } from '../../../data/runtime/CommandError.js';
@@ -11,9 +12,12 @@ import { BoardViewport } from './BoardViewport.js';
 
 /** The rows of `query` as cards, in a column per choice. Give it `groupField`'s id as `key`. */
 export function CardBoard(props) {
-  const { query, groupField } = props;
+  const { query, groupField, selectedRowId } = props;
   const styles = useStyles();
   const { gap, fontScale } = useLayout();
+  const { paddingRight } = useScreenPadding();
+  // The columns scroll out to the screen's edge, unless Row detail is beside them.
+  const endPadding = selectedRowId ? 0 : paddingRight;
   const [size, setSize] = useState(null);
   const { data: groupCounts, error, refetch } = useGroupCounts(query, groupField.id);
   const columns = useMemo(
@@ -22,8 +26,8 @@ export function CardBoard(props) {
   );
   const columnCount = columns.length;
   const layout = useMemo(
-    () => size && getBoardLayout({ ...size, columnCount, gap, fontScale }),
-    [size, columnCount, gap, fontScale],
+    () => size && getBoardLayout({ ...size, columnCount, gap, endPadding, fontScale }),
+    [size, columnCount, gap, endPadding, fontScale],
   );
 
   function storeSize({ nativeEvent }) {
@@ -37,7 +41,11 @@ export function CardBoard(props) {
     return <ErrorState title="Couldn’t load the cards" message={message} onRetry={refetch} />;
   }
   return (
-    <View testID="card-board" onLayout={storeSize} style={styles.fill}>
+    <View
+      testID="card-board"
+      onLayout={storeSize}
+      style={[styles.fill, { marginRight: -endPadding }]}
+    >
       {layout && groupCounts && <BoardViewport {...props} columns={columns} layout={layout} />}
     </View>
   );

@@ -31,7 +31,7 @@ export const RowCard = memo(function RowCard({
   groupFieldId,
   editor,
   isSelected,
-  isLifted,
+  isDimmed,
   onOpen,
   onPressIn,
   onRequestMove,
@@ -50,7 +50,7 @@ export const RowCard = memo(function RowCard({
   };
 
   return (
-    <View ref={ref} collapsable={false} style={isLifted && styles.lifted}>
+    <View ref={ref} collapsable={false} style={isDimmed && styles.dimmed}>
       <Touchable
         {...moveProps}
         feedback="scale"
@@ -77,6 +77,6 @@ export const RowCard = memo(function RowCard({
 const useStyles = createStyles(({ colors, opacities, radii, shadows }) => ({
   card: { borderRadius: radii.row, backgroundColor: colors.raised, boxShadow: shadows.card },
   selected: { boxShadow: `0 0 0 2px ${colors.accentText}` },
-  lifted: { opacity: opacities.disabled },
+  dimmed: { opacity: opacities.disabled },
   moveButton: { position: 'absolute', top: 0, right: 0 },
 }));

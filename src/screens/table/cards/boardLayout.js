@@ -6,18 +6,20 @@ const edgeWidth = 56;
 
 /**
  * Divides the board's `width` among whole columns. `stride` is the distance between their left
- * edges, and `isPaged` is true when only one fits.
+ * edges, and `isPaged` is true when only one fits. The last `endPadding` points of `width` lie in
+ * the screen's gutter, where columns show only while they scroll by.
  */
-export function getBoardLayout({ width, height, columnCount, gap, fontScale }) {
+export function getBoardLayout({ width, height, columnCount, gap, endPadding, fontScale }) {
   const scale = Math.max(1, fontScale);
   const minimumStride = minimumColumnWidth * scale + gap;
-  const areAllVisible = columnCount === 1 || columnCount * minimumStride <= width + gap;
+  const innerWidth = width - endPadding;
+  const areAllVisible = columnCount === 1 || columnCount * minimumStride <= innerWidth + gap;
   const visibleCount = areAllVisible
     ? columnCount
-    : Math.max(1, Math.floor((width - previewWidth) / minimumStride));
-  const usableWidth = areAllVisible ? width + gap : width - previewWidth;
+    : Math.max(1, Math.floor((innerWidth - previewWidth) / minimumStride));
+  const usableWidth = areAllVisible ? innerWidth + gap : innerWidth - previewWidth;
   const stride = Math.floor(Math.min(usableWidth / visibleCount, maximumColumnWidth * scale + gap));
-  const contentWidth = columnCount * stride - gap;
+  const contentWidth = columnCount * stride - gap + endPadding;
   return {
     width,
     height,
@@ -31,11 +33,15 @@ export function getBoardLayout({ width, height, columnCount, gap, fontScale }) {
   };
 }
 
-/** Returns the index of the column nearest to `point`, or -1 above and below the board. */
+/**
+ * Returns the index of the column nearest to `point`, or -1 above and below the board. A paged
+ * board answers with the column that fills it, never with the barely visible next one.
+ */
 export function getColumnIndexAt(layout, point, scrollOffset) {
   'worklet';
   if (point.y < 0 || point.y > layout.height) return -1;
-  const index = Math.floor((point.x + scrollOffset) / layout.stride);
+  const x = layout.isPaged ? layout.width / 2 : point.x;
+  const index = Math.floor((x + scrollOffset) / layout.stride);
   return Math.max(0, Math.min(index, layout.columnCount - 1));
 }
 

@@ -1,15 +1,21 @@
+import { useState } from 'react';
+
 import { useAdapters } from '../../../adapters/AdapterContext.js';
 import { useToast } from '../../../components/ui/index.js';
 import { setRowValue } from '../../../data/rows/bulkRowCommands.js';
 import { updateRows } from '../../../data/rows/rowCommands.js';
 import { useCommand } from '../../../data/runtime/useCommand.js';
 
-/** Returns `moveCard({ row, title }, column)`, which saves the move and reports it in a toast. */
+/**
+ * `moveCard({ row, title }, column)` saves a move and reports it in a toast. `movedRow` is the
+ * outdated `RowView` of the last move, which its former column shows until it has been read again.
+ */
 export function useMoveCard({ workspaceId, groupField }) {
   const { haptics } = useAdapters();
   const showToast = useToast();
   const moveCommand = useCommand(setRowValue);
   const undoCommand = useCommand(updateRows);
+  const [movedRow, setMovedRow] = useState(null);
 
   function reportFailure(message) {
     haptics.playError();
@@ -21,7 +27,7 @@ export function useMoveCard({ workspaceId, groupField }) {
     if (!isOk) reportFailure(errorMessage);
   }
 
-  return async function moveCard({ row, title }, { choiceId, label, isAssignable }) {
+  async function moveCard({ row, title }, { choiceId, label, isAssignable }) {
     if (!isAssignable) {
       reportFailure(`${groupField.name} is required, so the card stays where it is`);
       return;
@@ -33,9 +39,12 @@ export function useMoveCard({ workspaceId, groupField }) {
       return;
     }
     haptics.playDrop();
+    setMovedRow(row);
     const undo = { label: 'Undo', onPress: () => undoMove(undoUpdates) };
     showToast(`Moved “${title}” to ${label}`, {
       action: undoUpdates?.length > 0 ? undo : undefined,
     });
-  };
+  }
+
+  return { moveCard, movedRow };
 }
