@@ -33,3 +33,13 @@ export function validateMessage({ body, attachmentIds }) {
     : fieldTypes.text.getConstraintProblem({}, body);
   return problem && createInvalidItemFailure(problem);
 }
+
+/** Returns a message's `reactions`, `{<emoji>: [userId]}`, after the user's reaction item. */
+export function applyReactionItem(reactions, { type, data: { emoji } }, userId) {
+  const { [emoji]: userIds = [], ...otherReactions } = reactions;
+  if (type === 'reaction.add') {
+    return userIds.includes(userId) ? reactions : { ...reactions, [emoji]: [...userIds, userId] };
+  }
+  const remainingIds = userIds.filter((id) => id !== userId);
+  return remainingIds.length > 0 ? { ...reactions, [emoji]: remainingIds } : otherReactions;
+}

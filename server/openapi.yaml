@@ -2,7 +2,7 @@ openapi: 3.0.3
 info:
   title: Fieldstone API
   version: 0.1.0
-  description: Accounts, workspaces and offline-first sync. Timestamps are ISO 8601 in UTC.
+  description: Accounts, workspaces, offline-first sync and files. Timestamps are ISO 8601 in UTC.
 servers:
   - url: /
 security:
@@ -113,16 +113,19 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateProfile
-      summary: Sets the user's name. It reaches other members through pull.
+      summary: Changes the given properties. A new name reaches other members through pull.
       requestBody:
         required: true
         content:
           application/json:
             schema:
               type: object
-              required: [displayName]
+              anyOf:
+                - required: [displayName]
+                - required: [emailsNotifications]
               properties:
                 displayName: { type: string }
+                emailsNotifications: { type: boolean }
       responses:
         '200': { $ref: '#/components/responses/Profile' }
         default: { $ref: '#/components/responses/Error' }
@@ -223,7 +226,7 @@ paths:
                   maxItems: 5000
                   items:
                     description: >-
-                      `{type: "value.set", rowId, fieldId, data, updatedAt}`, or
+                      `{type: "value.<set|add|remove>", rowId, fieldId, data, updatedAt}`, or
                       `{type: "<record>.<action>", id, data}`. There is no schema here because the
                       server checks each item on its own, so that a malformed one fails alone.
       responses:
@@ -265,6 +268,94 @@ paths:
               schema: { $ref: '#/components/schemas/PullPage' }
         default: { $ref: '#/components/responses/Error' }
 
+  /attachments:
+    post:
+      operationId: uploadAttachment
+      summary: Stores the content of an attachment, and creates its record if there is none.
+      description: >-
+        Only the attachment's creator may upload. The other parts must precede `file`. An attachment
+        that is already uploaded or deleted is returned unchanged. Errors include
+        `payload_too_large` above 25 MB.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [id, workspaceId, file]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                workspaceId: { $ref: '#/components/schemas/Id' }
+                name: { type: string, maxLength: 255, description: Defaults to the name of `file`. }
+                file: { type: string, format: binary }
+      responses:
+        '200':
+          description: The attachment, with its `workspaceId`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Attachment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /attachments/{attachmentId}:
+    parameters:
+      - $ref: '#/components/parameters/AttachmentId'
+    get:
+      operationId: downloadAttachment
+      summary: Returns the uploaded bytes. Members only; `not_found` until uploaded.
+      responses:
+        '200': { $ref: '#/components/responses/File' }
+        '206': { $ref: '#/components/responses/File' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /attachments/{attachmentId}/thumbnail:
+    parameters:
+      - $ref: '#/components/parameters/AttachmentId'
+    get:
+      operationId: downloadThumbnail
+      summary: Returns an upright JPEG of up to 512 pixels a side, when `hasThumbnail` is true.
+      responses:
+        '200': { $ref: '#/components/responses/File' }
+        '206': { $ref: '#/components/responses/File' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /attachments/{attachmentId}/preview:
+    parameters:
+      - $ref: '#/components/parameters/AttachmentId'
+    get:
+      operationId: downloadPreview
+      summary: Returns an upright JPEG of up to 2048 pixels a side, when `hasThumbnail` is true.
+      responses:
+        '200': { $ref: '#/components/responses/File' }
+        '206': { $ref: '#/components/responses/File' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: Lists the user's notifications in all their workspaces, newest first.
+      parameters:
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`.
+          schema: { $ref: '#/components/schemas/Id' }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 200, default: 50 }
+      responses:
+        '200':
+          description: A page. `nextCursor` is null on the last one.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [notifications, nextCursor]
+                properties:
+                  notifications:
+                    type: array
+                    items: { $ref: '#/components/schemas/Notification' }
+                  nextCursor: { $ref: '#/components/schemas/OptionalId' }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer }
@@ -275,8 +366,18 @@ components:
       in: path
       required: true
       schema: { $ref: '#/components/schemas/Id' }
+    AttachmentId:
+      name: attachmentId
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
 
   responses:
+    File:
+      description: The file, or the part of it that a `Range` header names.
+      content:
+        '*/*':
+          schema: { type: string, format: binary }
     Error:
       description: An error. A 429 has a `Retry-After` header.
       content:
@@ -345,12 +446,14 @@ components:
 
     User:
       type: object
-      required: [id, email, displayName, isAdmin, organization, canCreateWorkspaces]
+      required:
+        [id, email, displayName, isAdmin, emailsNotifications, organization, canCreateWorkspaces]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         email: { type: string }
         displayName: { type: string, nullable: true }
         isAdmin: { type: boolean }
+        emailsNotifications: { type: boolean, description: Unread mentions are sent by mail. }
         organization:
           type: object
           nullable: true
@@ -462,6 +565,101 @@ components:
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
         updatedBy: { $ref: '#/components/schemas/Id' }
 
+    IdList:
+      type: array
+      items: { $ref: '#/components/schemas/Id' }
+    Revision:
+      type: integer
+      description: The record's change sequence. Of two copies, the higher one is current.
+    Attachment:
+      type: object
+      required:
+        [
+          id,
+          name,
+          mime,
+          bytes,
+          width,
+          height,
+          isUploaded,
+          hasThumbnail,
+          objectKey,
+          createdBy,
+          createdAt,
+          revision,
+          deletedAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        workspaceId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        mime: { type: string, description: Detected from the content once it is uploaded. }
+        bytes: { type: integer }
+        width: { type: integer, nullable: true }
+        height: { type: integer, nullable: true }
+        isUploaded: { type: boolean }
+        hasThumbnail: { type: boolean }
+        objectKey: { type: string }
+        createdBy: { $ref: '#/components/schemas/Id' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        revision: { $ref: '#/components/schemas/Revision' }
+        deletedAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+    Message:
+      type: object
+      required:
+        [
+          id,
+          rowId,
+          replyToId,
+          authorId,
+          body,
+          attachmentIds,
+          mentions,
+          reactions,
+          sequence,
+          revision,
+          sentAt,
+          editedAt,
+          deletedAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        rowId: { $ref: '#/components/schemas/OptionalId' }
+        replyToId: { $ref: '#/components/schemas/OptionalId' }
+        authorId: { $ref: '#/components/schemas/Id' }
+        body: { type: string, description: A mention is the token `<@userId>`. }
+        attachmentIds: { $ref: '#/components/schemas/IdList' }
+        mentions: { $ref: '#/components/schemas/IdList' }
+        reactions:
+          type: object
+          description: User ids by emoji.
+          additionalProperties: { $ref: '#/components/schemas/IdList' }
+        sequence: { type: integer, description: The order of messages. Fixed at creation. }
+        revision: { $ref: '#/components/schemas/Revision' }
+        sentAt: { $ref: '#/components/schemas/Timestamp' }
+        editedAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+        deletedAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+    ReadMarker:
+      type: object
+      required: [userId, sequence]
+      properties:
+        userId: { $ref: '#/components/schemas/Id' }
+        sequence: { type: integer, description: The user has read the chat up to this message. }
+    Notification:
+      type: object
+      required: [id, workspaceId, kind, refType, refId, rowId, actorId, read, at, revision]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        workspaceId: { $ref: '#/components/schemas/Id' }
+        kind: { type: string, enum: [mention, invite] }
+        refType: { type: string, enum: [message, workspace] }
+        refId: { $ref: '#/components/schemas/Id' }
+        rowId: { $ref: '#/components/schemas/OptionalId' }
+        actorId: { $ref: '#/components/schemas/OptionalId' }
+        read: { type: boolean }
+        at: { $ref: '#/components/schemas/Timestamp' }
+        revision: { $ref: '#/components/schemas/Revision' }
+
     ItemResult:
       type: object
       required: [status]
@@ -483,7 +681,21 @@ components:
     PullPage:
       type: object
       required:
-        [cursor, hasMore, remainingRowCount, serverTime, workspace, members, tables, fields, rows]
+        [
+          cursor,
+          hasMore,
+          remainingRowCount,
+          serverTime,
+          workspace,
+          members,
+          tables,
+          fields,
+          rows,
+          attachments,
+          messages,
+          readMarkers,
+          notifications,
+        ]
       properties:
         cursor: { type: string }
         hasMore: { type: boolean }
@@ -502,3 +714,15 @@ components:
         rows:
           type: array
           items: { $ref: '#/components/schemas/Row' }
+        attachments:
+          type: array
+          items: { $ref: '#/components/schemas/Attachment' }
+        messages:
+          type: array
+          items: { $ref: '#/components/schemas/Message' }
+        readMarkers:
+          type: array
+          items: { $ref: '#/components/schemas/ReadMarker' }
+        notifications:
+          type: array
+          items: { $ref: '#/components/schemas/Notification' }

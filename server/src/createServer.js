@@ -9,6 +9,8 @@ import { createRealtime } from './realtime/createRealtime.js';
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// Node's default of 5 minutes is too short for a 25 MB upload on a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 /** Lets running requests finish, for at most SHUTDOWN_TIMEOUT_MS. */
 async function drainConnections({ httpServer, realtime }) {
@@ -38,6 +40,7 @@ export async function createServer({
   const context = { config, logger, mailer, database, rateLimiters };
 
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
   // Socket.IO wraps the request listeners that exist when it attaches, so the app comes first.
   httpServer.on('request', createApp(context, { validateResponses }));
   context.realtime = createRealtime(context, httpServer);

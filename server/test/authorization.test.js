@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { parse } from 'yaml';
 import { apiSpecPath } from '../src/http/createApp.js';
 import { createWorkspaceFixture } from './support/fixtures.js';
+import { createJpeg } from './support/images.js';
 import { createRowItem } from './support/items.js';
 import { createEmail, useTestServer } from './support/testServer.js';
 
@@ -29,7 +30,8 @@ const forMembers = (outcome) => ({ noToken: 401, nonMember: 404, viewer: outcome
 
 /**
  * One entry per operation. `expected` is the HTTP status for each caller, or the failure code of
- * the pushed item. `getRequest(fixture)` returns a valid `{params, query, body}`.
+ * the pushed item. `getRequest(fixture)` returns a valid `{params, query, body}`, and
+ * `fields` for a multipart body.
  */
 const cases = {
   getHealth: { expected: forEveryone(200) },
@@ -74,7 +76,20 @@ const cases = {
     expected: forMembers(200),
     getRequest: ({ workspaceId }) => ({ query: { workspaceId } }),
   },
+  uploadAttachment: {
+    expected: forMembers(200),
+    getRequest: ({ workspaceId }) => ({ fields: { id: randomUUID(), workspaceId } }),
+  },
+  downloadAttachment: { expected: forMembers(200), getRequest: addPhoto },
+  downloadThumbnail: { expected: forMembers(200), getRequest: addPhoto },
+  downloadPreview: { expected: forMembers(200), getRequest: addPhoto },
+  listNotifications: { expected: forSignedIn(200) },
 };
+
+async function addPhoto({ owner, workspaceId }) {
+  const { id } = await owner.uploadFile(workspaceId, { content: await createJpeg() });
+  return { params: { attachmentId: id } };
+}
 
 async function addEditor({ workspaceId, addMember }) {
   const [{ membershipId }] = await (await addMember('editor')).listWorkspaces();
@@ -92,10 +107,13 @@ describe.each(operations)('$operationId', ({ operationId, method, path }) => {
     const { expected, getRequest } = cases[operationId];
     const fixture = await createWorkspaceFixture(server);
     const caller = await callers[callerName](fixture);
-    const { params, query = {}, body } = (await getRequest?.(fixture)) ?? {};
+    const { params, query = {}, body, fields } = (await getRequest?.(fixture)) ?? {};
     const filledPath = path.replace(/\{(\w+)\}/g, (placeholder, name) => params[name]);
 
-    const response = await caller.request(method, filledPath, body).query(query);
+    const request = caller.request(method, filledPath, body).query(query);
+    if (fields) request.field(fields).attach('file', Buffer.from('Notes'), 'notes.txt');
+
+    const response = await request;
 
     expect(response.body.results?.[0].code ?? response.status).toBe(expected[callerName]);
   });

@@ -27,13 +27,17 @@ const formatSelection = ({ property, column }) => `${column} AS ${property}`;
  * @param {string} definition.tableName
  * @param {Record<string, [string, string]>} definition.columns Property → [column, SQL type].
  * @param {Record<string, [string, string]>} [definition.internalColumns] Not sent in a pull.
+ * @param {boolean} [definition.hasRevision] Devices get the change sequence as `revision`.
  * @param {(record: object) => object} [definition.prepareRecord] Derives columns before a write.
  */
-export function createRecordStore({ tableName, columns, internalColumns, prepareRecord }) {
+export function createRecordStore(definition) {
+  const { tableName, columns, internalColumns, hasRevision, prepareRecord } = definition;
   const pulledColumns = { ...commonColumns, ...columns };
   const allColumns = { ...pulledColumns, ...commonInternalColumns, ...internalColumns };
   const selectAll = `SELECT ${joinColumns(allColumns, formatSelection)} FROM ${tableName}`;
-  const selectPulled = `SELECT ${joinColumns(pulledColumns, formatSelection)} FROM ${tableName}`;
+  const revisionColumns = hasRevision ? { revision: commonInternalColumns.changeSequence } : {};
+  const selectPulled = `SELECT ${joinColumns({ ...pulledColumns, ...revisionColumns }, formatSelection)}
+    FROM ${tableName}`;
   const input = `jsonb_to_recordset($1)
     AS input (${joinColumns(allColumns, ({ property, type }) => `${property} ${type}`)})`;
   const insertStatement = `INSERT INTO ${tableName} (${joinColumns(allColumns, ({ column }) => column)})
@@ -50,6 +54,15 @@ export function createRecordStore({ tableName, columns, internalColumns, prepare
   }
 
   return {
+    /** The start of a query for records as a pull sends them. */
+    selectPulled,
+
+    /** Returns a record in memory as a pull sends it. */
+    formatRecord: (record) => ({
+      ...Object.fromEntries(Object.keys(pulledColumns).map((name) => [name, record[name]])),
+      ...(hasRevision && { revision: record.changeSequence }),
+    }),
+
     insert: (database, records) => write(database, insertStatement, records),
     update: (database, records) => write(database, updateStatement, records),
 

@@ -6,9 +6,11 @@ import cors from 'cors';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import helmet from 'helmet';
+import { createDownloadRoutes, createUploadHandler } from '../attachments/routes.js';
 import { createSessionGuard } from '../auth/sessionGuard.js';
 import { createSessionRoutes, createSignInRoutes } from '../auth/routes.js';
 import { createJoinRoutes, createMemberRoutes } from '../members/routes.js';
+import { createNotificationRoutes } from '../notifications/routes.js';
 import { createSyncRoutes } from '../sync/routes.js';
 import { createUserRoutes } from '../users/routes.js';
 import { createWorkspaceRoutes } from '../workspaces/routes.js';
@@ -41,6 +43,8 @@ export function createApp(context, { validateResponses }) {
     }),
   );
 
+  // The validator needs a parsed body, and an upload is authorized while it is still streaming.
+  app.post('/attachments', requireSession, createUploadHandler(context));
   // A large body is read only after authentication. The limit applies after decompression.
   app.use('/sync/push', requireSession, express.json({ limit: limits.pushBytes }));
   app.use(express.json());
@@ -58,6 +62,8 @@ export function createApp(context, { validateResponses }) {
   app.use(createWorkspaceRoutes(context));
   app.use(createMemberRoutes(context));
   app.use(createSyncRoutes(context));
+  app.use(createDownloadRoutes(context));
+  app.use(createNotificationRoutes(context));
 
   app.use(handleError);
   return app;

@@ -11,6 +11,7 @@ export const defaultRateLimits = {
   failedCodeAttemptsPerEmail: { points: 15, duration: 24 * HOUR },
   codeAttemptsPerIp: { points: 1000, duration: 15 * MINUTE },
   invitationsPerUser: { points: 500, duration: HOUR },
+  messagesPerUser: { points: 300, duration: MINUTE },
 };
 
 function describeDelay(seconds) {
@@ -31,12 +32,16 @@ function createRateLimiter(pool, name, limit) {
   });
 
   return {
-    /** Counts one request for `key`, and throws rate_limited when it exceeds the limit. */
-    async consume(key) {
+    /**
+     * Counts `points` for `key`, and throws rate_limited when the limit was already reached. The
+     * request that crosses the limit passes, or one larger than the limit would never pass.
+     */
+    async consume(key, points = 1) {
       try {
-        await limiter.consume(key);
+        await limiter.consume(key, points);
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        if (rejection.consumedPoints - points < limit.points) return;
         const retryAfterSeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
         const message = `Too many attempts. Try again ${describeDelay(retryAfterSeconds)}.`;
         throw new ApiError('rate_limited', { message, retryAfterSeconds });

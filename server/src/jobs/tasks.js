@@ -1,16 +1,24 @@
+import { deleteAbandonedUploads, deleteAttachmentFiles } from '../attachments/storage.js';
 import { deleteExpiredCodes } from '../auth/queries.js';
 import { deleteExpiredRateLimits } from '../http/rateLimits.js';
 import { sendInvitationMail } from '../members/invitationMail.js';
+import { sendMentionMail } from '../notifications/mentionMail.js';
 import { deleteExpiredBatches } from '../sync/queries.js';
 
-async function deleteExpiredRecords({ database }) {
+async function deleteExpiredRecords({ database, config }) {
   await deleteExpiredCodes(database);
   await deleteExpiredRateLimits(database);
   await deleteExpiredBatches(database);
+  await deleteAbandonedUploads(config);
 }
 
 /** Each task is called with `(context, payload, helpers)`. */
-export const tasks = { deleteExpiredRecords, sendInvitationMail };
+export const tasks = {
+  deleteExpiredRecords,
+  deleteAttachmentFiles,
+  sendInvitationMail,
+  sendMentionMail,
+};
 
 /** Lines in graphile-worker's crontab format, in UTC. */
 export const schedule = ['17 * * * * deleteExpiredRecords'];

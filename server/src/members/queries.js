@@ -75,8 +75,8 @@ export async function hasOtherActiveOwner(database, { workspaceId, membershipId 
 
 export function listInvitations(database, email) {
   return database.queryRows(
-    `SELECT id AS "membershipId", workspace_id AS "workspaceId" FROM memberships
-     WHERE email = $1 AND status = 'invited' ORDER BY workspace_id`,
+    `SELECT id AS "membershipId", workspace_id AS "workspaceId", invited_by AS "invitedBy"
+     FROM memberships WHERE email = $1 AND status = 'invited' ORDER BY workspace_id`,
     [email],
   );
 }

@@ -1,6 +1,8 @@
 import { canManageMembers } from '@fieldstone/domain';
 import { ApiError } from '../errors.js';
 import { enqueueJob } from '../jobs/queries.js';
+import { getReadState, saveReadMarker } from '../messages/queries.js';
+import { notifyInvitee } from '../notifications/service.js';
 import { parseEmailAddress } from '../users/emailAddress.js';
 import { findUserByEmail, lockEmailAddress } from '../users/queries.js';
 import { requireMembership } from '../workspaces/access.js';
@@ -38,6 +40,16 @@ async function announceMemberChange(context, transaction, { workspaceId, member,
   if (member.userId) announceAccessChange(context, transaction, { userIds: [member.userId] });
 }
 
+/** Notifies a user who has just become a member. Earlier messages do not count as unread. */
+async function welcomeMember(context, transaction, { workspaceId, userId, invitedBy }) {
+  const { latestSequence: sequence } = await getReadState(transaction, { workspaceId, userId });
+  if (sequence > 0) {
+    const changeSequence = await takeChangeSequence(transaction, workspaceId);
+    await saveReadMarker(transaction, { workspaceId, userId, sequence, changeSequence });
+  }
+  await notifyInvitee(context, transaction, { workspaceId, userId, invitedBy });
+}
+
 /** Adds a membership, active at once when the address has an account. Checks no permission. */
 export async function addMember(transaction, { workspaceId, email, role, invitedBy }) {
   const user = await findUserByEmail(transaction, email);
@@ -64,6 +76,8 @@ export async function inviteMember(context, { session, workspaceId, email: input
     const member = await addMember(transaction, { workspaceId, email, role, invitedBy });
     await enqueueJob(transaction, 'sendInvitationMail', { membershipId: member.id });
     await announceMemberChange(context, transaction, { workspaceId, member, session });
+    const { userId } = member;
+    if (userId) await welcomeMember(context, transaction, { workspaceId, userId, invitedBy });
     return member;
   });
 }
@@ -102,13 +116,14 @@ export function removeMember(context, { session, workspaceId, membershipId }) {
 
 export async function acceptInvitations(context, transaction, user) {
   const invitations = await queries.listInvitations(transaction, user.email);
-  for (const { membershipId, workspaceId } of invitations) {
+  for (const { membershipId, workspaceId, invitedBy } of invitations) {
     const changeSequence = await takeChangeSequence(transaction, workspaceId);
     await queries.activateMembership(transaction, {
       membershipId,
       userId: user.id,
       changeSequence,
     });
+    await welcomeMember(context, transaction, { workspaceId, userId: user.id, invitedBy });
     await announceWorkspaceChange(context, transaction, { workspaceId });
   }
 }

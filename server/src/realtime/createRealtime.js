@@ -2,6 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { authenticateToken } from '../auth/sessions.js';
 import { ApiError } from '../errors.js';
+import { listenToEvents } from './listenToEvents.js';
 
 // There are no workspace rooms: senders list the current members, so a removal applies at once.
 const getUserRoom = (userId) => `user:${userId}`;
@@ -19,7 +20,8 @@ function createAdapterPool(pool) {
   };
 }
 
-export function createRealtime({ database, config, logger }, httpServer) {
+export function createRealtime(context, httpServer) {
+  const { database, config, logger } = context;
   const io = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
@@ -46,6 +48,7 @@ export function createRealtime({ database, config, logger }, httpServer) {
   io.on('connection', (socket) => {
     const { session } = socket.data;
     socket.join([getUserRoom(session.user.id), getSessionRoom(session.id)]);
+    listenToEvents(context, socket);
   });
 
   return {

@@ -1,10 +1,25 @@
+import { attachmentStore } from '../attachments/queries.js';
+import { messageStore } from '../messages/queries.js';
+import { notificationStore } from '../notifications/queries.js';
 import { fieldStore, insertHistoryEntries, rowStore, tableStore } from '../tables/queries.js';
-import { announceWorkspaceChange } from '../workspaces/events.js';
-import { findWorkspace, lockWorkspace, updateWorkspace } from '../workspaces/queries.js';
+import {
+  findWorkspace,
+  listActiveUserIds,
+  lockWorkspace,
+  updateWorkspace,
+} from '../workspaces/queries.js';
+import { announceBatch } from './announceBatch.js';
 import { RecordSet } from './RecordSet.js';
 
+/** Socket events carry these records, so a change to them needs no pull. */
+const chatStores = {
+  attachments: attachmentStore,
+  messages: messageStore,
+  notifications: notificationStore,
+};
+
 /** Each entry becomes a RecordSet property of the batch. They are saved in this order. */
-const recordStores = { tables: tableStore, fields: fieldStore, rows: rowStore };
+const recordStores = { tables: tableStore, fields: fieldStore, rows: rowStore, ...chatStores };
 
 /** What item handlers work on: one locked workspace, and the records that the items refer to. */
 export class Batch {
@@ -12,7 +27,11 @@ export class Batch {
   workspace = null;
   /** Entries for value_history that are not saved yet. */
   history = [];
+  /** The actor's read marker, when this batch advanced it. */
+  readMarker = null;
   #hasChanges = false;
+  #requiresPull = false;
+  #memberIds = null;
   #lastClamp = null;
 
   constructor({ context, transaction, workspaceId, actor, lastSave }) {
@@ -23,7 +42,7 @@ export class Batch {
     /** `{saveIndex, isCreation}` of the latest save that raised a row's version. */
     this.lastSave = lastSave;
     for (const [name, store] of Object.entries(recordStores)) {
-      this[name] = new RecordSet(this, store);
+      this[name] = new RecordSet(this, store, { hasOwnEvent: name in chatStores });
     }
   }
 
@@ -49,8 +68,15 @@ export class Batch {
     for (const name of names) await this[name].load(references[name]);
   }
 
-  takeChangeSequence() {
+  /** Returns the user ids of the active members. They cannot change while the lock is held. */
+  async listMemberIds() {
+    this.#memberIds ??= await listActiveUserIds(this.transaction, this.workspaceId);
+    return this.#memberIds;
+  }
+
+  takeChangeSequence({ hasOwnEvent = false } = {}) {
     this.#hasChanges = true;
+    if (!hasOwnEvent) this.#requiresPull = true;
     this.workspace.changeSequence += 1;
     return this.workspace.changeSequence;
   }
@@ -79,9 +105,6 @@ export class Batch {
     if (!this.#hasChanges) return;
     await this.saveRecords();
     await updateWorkspace(this.transaction, this.workspace);
-    await announceWorkspaceChange(this.context, this.transaction, {
-      workspaceId: this.workspaceId,
-      exceptSessionId: this.actor.sessionId,
-    });
+    await announceBatch(this, { requiresPull: this.#requiresPull });
   }
 }

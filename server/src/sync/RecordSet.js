@@ -8,8 +8,12 @@ export class RecordSet {
   #recordsById = new Map();
   #createdRecords = new Set();
   #dirtyRecords = new Set();
+  #hasOwnEvent;
+  #changesById = new Map();
 
-  constructor(batch, store) {
+  /** With `hasOwnEvent`, devices get the changes through `listChanges` and need not pull. */
+  constructor(batch, store, { hasOwnEvent = false } = {}) {
+    this.#hasOwnEvent = hasOwnEvent;
     this.#batch = batch;
     this.#store = store;
   }
@@ -60,8 +64,8 @@ export class RecordSet {
       deletedAt: null,
       ...properties,
       workspaceId,
-      changeSequence: this.#batch.takeChangeSequence(),
     };
+    this.#registerChange(record, { isNew: true });
     this.#recordsById.set(record.id, record);
     this.#createdRecords.add(record);
     return record;
@@ -75,8 +79,20 @@ export class RecordSet {
 
   /** The record will be saved, and the next pull sends it. */
   markChanged(record) {
-    record.changeSequence = this.#batch.takeChangeSequence();
+    this.#registerChange(record, { isNew: false });
     this.markDirty(record);
+  }
+
+  #registerChange(record, { isNew }) {
+    record.changeSequence = this.#batch.takeChangeSequence({ hasOwnEvent: this.#hasOwnEvent });
+    if (this.#hasOwnEvent && !this.#changesById.has(record.id)) {
+      this.#changesById.set(record.id, { record, isNew });
+    }
+  }
+
+  /** Returns `{record, isNew}` for each record that the batch created or changed. */
+  listChanges() {
+    return [...this.#changesById.values()];
   }
 
   /** The record will be saved. For a change to internal columns, which devices do not see. */

@@ -1,4 +1,7 @@
+import { attachmentStore, listAttachmentSizes } from '../attachments/queries.js';
 import { listChangedMembers } from '../members/queries.js';
+import { listChangedReadMarkers, listMessageSizes, messageStore } from '../messages/queries.js';
+import { listChangedNotifications, listNotificationSizes } from '../notifications/queries.js';
 import { fieldStore, listRowSizes, rowStore, tableStore } from '../tables/queries.js';
 
 // Each key is an array of the pull page. `listChanged(snapshot, {workspaceId, userId, since, until})`
@@ -9,6 +12,7 @@ export const structureSources = {
   members: { listChanged: listChangedMembers },
   tables: tableStore,
   fields: fieldStore,
+  readMarkers: { listChanged: listChangedReadMarkers },
 };
 
 /**
@@ -18,4 +22,7 @@ export const structureSources = {
  */
 export const pagedSources = {
   rows: { listChanged: rowStore.listChanged, listSizes: listRowSizes },
+  attachments: { listChanged: attachmentStore.listChanged, listSizes: listAttachmentSizes },
+  messages: { listChanged: messageStore.listChanged, listSizes: listMessageSizes },
+  notifications: { listChanged: listChangedNotifications, listSizes: listNotificationSizes },
 };

@@ -13,9 +13,11 @@ async function replayResults(transaction, { userId, batchId, workspaceId, itemCo
 }
 
 /** Applies a device's batch once. A repeated `batchId` returns the first results. */
-export function pushBatch(context, { session, workspaceId, batchId, items }) {
+export async function pushBatch(context, { session, workspaceId, batchId, items }) {
   const { user } = session;
   const claim = { userId: user.id, batchId, workspaceId, itemCount: items.length };
+  const messageCount = items.filter((item) => item?.type === 'message.create').length;
+  if (messageCount > 0) await context.rateLimiters.messagesPerUser.consume(user.id, messageCount);
 
   return context.database.runTransaction(async (transaction) => {
     if (!(await claimBatch(transaction, claim))) return replayResults(transaction, claim);

@@ -10,6 +10,8 @@ export function assignSaveIndexes(entries) {
   let save = null;
   for (const entry of entries) {
     const { item, index } = entry;
+    // A file's record precedes its value, in the middle of the save.
+    if (item.type === 'attachment.create') continue;
     if (item.type === 'row.create') {
       save = { index, rowId: item.id, updatedAt: null };
     } else if (!item.type.startsWith('value.')) {

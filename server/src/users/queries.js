@@ -4,6 +4,7 @@ export const USER_OBJECT = `json_build_object(
   'email', users.email,
   'displayName', users.display_name,
   'isAdmin', users.is_admin,
+  'emailsNotifications', users.emails_notifications,
   'organization', (
     SELECT json_build_object('id', id, 'name', name)
     FROM organizations WHERE organizations.id = users.organization_id
@@ -40,4 +41,27 @@ export async function upsertUser(database, email) {
 
 export async function updateDisplayName(database, { userId, displayName }) {
   await database.query('UPDATE users SET display_name = $2 WHERE id = $1', [userId, displayName]);
+}
+
+export async function updateMailPreference(database, { userId, emailsNotifications }) {
+  await database.query('UPDATE users SET emails_notifications = $2 WHERE id = $1', [
+    userId,
+    emailsNotifications,
+  ]);
+}
+
+/** Returns the user's address, or null when they are deactivated or turned notification mail off. */
+export async function findMailRecipient(database, userId) {
+  const row = await database.queryRow(
+    'SELECT email FROM users WHERE id = $1 AND is_active AND emails_notifications',
+    [userId],
+  );
+  return row?.email ?? null;
+}
+
+export function listUserNames(database, userIds) {
+  return database.queryRows(
+    'SELECT id, coalesce(display_name, email) AS name FROM users WHERE id = ANY($1)',
+    [userIds],
+  );
 }

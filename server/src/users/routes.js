@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { renameUser } from './service.js';
+import { updateProfile } from './service.js';
 
 export function createUserRoutes(context) {
   const router = Router();
@@ -9,8 +9,9 @@ export function createUserRoutes(context) {
   });
 
   router.patch('/me', async (request, response) => {
-    const { displayName } = request.body;
-    response.json({ user: await renameUser(context, { user: request.session.user, displayName }) });
+    const { displayName, emailsNotifications } = request.body;
+    const changes = { user: request.session.user, displayName, emailsNotifications };
+    response.json({ user: await updateProfile(context, changes) });
   });
 
   return router;

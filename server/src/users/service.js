@@ -1,7 +1,12 @@
 import { validateDisplayName } from '@fieldstone/domain';
 import { ApiError } from '../errors.js';
 import { acceptInvitations, publishMemberProfile } from '../members/service.js';
-import { lockEmailAddress, updateDisplayName, upsertUser } from './queries.js';
+import {
+  lockEmailAddress,
+  updateDisplayName,
+  updateMailPreference,
+  upsertUser,
+} from './queries.js';
 
 export function addUserPermissions(user, { signUpPolicy }) {
   return { ...user, canCreateWorkspaces: signUpPolicy === 'open' || user.organization !== null };
@@ -15,7 +20,7 @@ export async function registerUser(context, transaction, email) {
   return user;
 }
 
-export async function renameUser(context, { user, displayName: input }) {
+async function renameUser(context, { user, displayName: input }) {
   const displayName = input.trim();
   const failure = validateDisplayName(displayName);
   if (failure) throw new ApiError('invalid_request', { message: failure.reason });
@@ -26,4 +31,13 @@ export async function renameUser(context, { user, displayName: input }) {
     await publishMemberProfile(context, transaction, user.id);
   });
   return { ...user, displayName };
+}
+
+/** Changes the properties that are not undefined, and returns the user. */
+export async function updateProfile(context, { user, displayName, emailsNotifications }) {
+  const namedUser =
+    displayName === undefined ? user : await renameUser(context, { user, displayName });
+  if (emailsNotifications === undefined) return namedUser;
+  await updateMailPreference(context.database, { userId: user.id, emailsNotifications });
+  return { ...namedUser, emailsNotifications };
 }

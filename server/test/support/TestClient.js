@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { io } from 'socket.io-client';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
+import { createMessageItem } from './items.js';
 
 /** One device's view of the API. */
 export class TestClient {
@@ -59,6 +60,42 @@ export class TestClient {
 
   async pullRow(workspaceId, rowId) {
     return (await this.pull(workspaceId)).rows.find((row) => row.id === rowId);
+  }
+
+  /** Returns the request. */
+  upload(
+    workspaceId,
+    { id = randomUUID(), name = 'notes.txt', content = Buffer.from('Notes') } = {},
+  ) {
+    return this.post('/attachments')
+      .field({ id, workspaceId, name })
+      .attach('file', content, 'file');
+  }
+
+  /** Returns the uploaded attachment. */
+  async uploadFile(workspaceId, file) {
+    return (await this.upload(workspaceId, file).expect(200)).body;
+  }
+
+  /** Returns the request. Its response's `body` is a Buffer. */
+  download(attachmentId, suffix = '') {
+    return this.get(`/attachments/${attachmentId}${suffix}`).responseType('blob');
+  }
+
+  /** Pushes a new message and returns its id. */
+  async postMessage(workspaceId, data) {
+    const item = createMessageItem(data);
+    await this.apply(workspaceId, [item]);
+    return item.id;
+  }
+
+  async pullMessage(workspaceId, messageId) {
+    return (await this.pull(workspaceId)).messages.find((message) => message.id === messageId);
+  }
+
+  async listNotifications(kind) {
+    const { notifications } = (await this.get('/notifications').expect(200)).body;
+    return notifications.filter((notification) => notification.kind === kind);
   }
 
   /** Resolves to `{socket, events}`, where `events` collects `[name, payload]`. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { formatMentionToken } from '@fieldstone/domain';
 
 /** Returns a timestamp `minute` minutes after a fixed time in the past. */
 export function getPastTime(minute) {
@@ -25,6 +26,22 @@ export function createRowItem(tableId, data) {
 
 export function createValueItem(rowId, fieldId, data, updatedAt = getPastTime(0)) {
   return { type: 'value.set', rowId, fieldId, data, updatedAt };
+}
+
+export function createMessageItem(data) {
+  const defaults = { body: 'Hello', attachmentIds: [], mentions: [] };
+  return { type: 'message.create', id: randomUUID(), data: { ...defaults, ...data } };
+}
+
+/** Returns the `body` and `mentions` of a message that mentions the users of `clients`. */
+export function createMentionData(clients, text = 'please check') {
+  const mentions = clients.map(({ user }) => user.id);
+  return { body: [...mentions.map(formatMentionToken), text].join(' '), mentions };
+}
+
+export function createAttachmentItem(data) {
+  const defaults = { name: 'pump.jpg', mime: 'image/jpeg', bytes: 1000 };
+  return { type: 'attachment.create', id: randomUUID(), data: { ...defaults, ...data } };
 }
 
 export function createMany(count, createItem) {

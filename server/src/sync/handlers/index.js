@@ -1,4 +1,7 @@
+import { attachmentHandlers } from './attachment.js';
 import { fieldHandlers } from './field.js';
+import { messageHandlers } from './message.js';
+import { notificationHandlers } from './notification.js';
 import { rowHandlers } from './row.js';
 import { tableHandlers } from './table.js';
 import { valueHandlers } from './value.js';
@@ -21,4 +24,7 @@ export const itemHandlers = {
   ...fieldHandlers,
   ...rowHandlers,
   ...valueHandlers,
+  ...attachmentHandlers,
+  ...messageHandlers,
+  ...notificationHandlers,
 };

@@ -1,4 +1,13 @@
-import { areValuesEqual, failures, validateValue } from '@fieldstone/domain';
+import {
+  applyValueItem,
+  areValuesEqual,
+  createInvalidValueFailure,
+  failures,
+  validateValue,
+} from '@fieldstone/domain';
+import { getAttachmentsFailure, retainForRow } from './attachment.js';
+
+const notFileField = createInvalidValueFailure('This field doesn’t hold files');
 
 export function addValueReferences(references, { rowId, fieldId }) {
   references.rows.add(rowId);
@@ -38,13 +47,8 @@ export function replaceValue(batch, { row, field, data, updatedAt, saveIndex }) 
 }
 
 // Timestamps are all in UTC with milliseconds here, so they compare as strings.
-function setValue(batch, item, saveIndex) {
+function writeIfLatest(batch, { row, field, item, saveIndex }) {
   const { data } = item;
-  const row = batch.rows.get(item.rowId);
-  const field = batch.fields.get(item.fieldId);
-  const failure = getValueTargetFailure(batch, { row, field }) ?? validateValue(field, data);
-  if (failure) return failure;
-
   const updatedAt = batch.clampTimestamp(item.updatedAt);
   const storedValue = row.values[field.id];
   if (areValuesEqual(storedValue?.data, data)) {
@@ -61,6 +65,53 @@ function setValue(batch, item, saveIndex) {
   return null;
 }
 
+async function writeFilesIfLatest(batch, write) {
+  const attachmentIds = write.item.data ?? [];
+  await batch.attachments.load(attachmentIds);
+  const failure = getAttachmentsFailure(batch, attachmentIds) ?? writeIfLatest(batch, write);
+  if (!failure) retainForRow(batch, attachmentIds);
+  return failure;
+}
+
+function setValue(batch, item, saveIndex) {
+  const row = batch.rows.get(item.rowId);
+  const field = batch.fields.get(item.fieldId);
+  const failure = getValueTargetFailure(batch, { row, field }) ?? validateValue(field, item.data);
+  if (failure) return failure;
+  const write = field.type === 'file' ? writeFilesIfLatest : writeIfLatest;
+  return write(batch, { row, field, item, saveIndex });
+}
+
+function addFileReferences(references, item) {
+  addValueReferences(references, item);
+  references.attachments.add(item.data);
+}
+
+/** Adds or removes one file whatever the timestamps, so that concurrent edits merge. */
+function mergeFile(batch, item, saveIndex) {
+  const row = batch.rows.get(item.rowId);
+  const field = batch.fields.get(item.fieldId);
+  const targetFailure = getValueTargetFailure(batch, { row, field });
+  if (targetFailure) return targetFailure;
+  if (field.type !== 'file') return notFileField;
+
+  const storedValue = row.values[field.id];
+  const data = applyValueItem(storedValue?.data, item);
+  if (areValuesEqual(storedValue?.data, data)) return null;
+  const addedIds = item.type === 'value.add' ? [item.data] : [];
+  const failure = getAttachmentsFailure(batch, addedIds) ?? validateValue(field, data);
+  if (failure) return failure;
+
+  const editedAt = batch.clampTimestamp(item.updatedAt);
+  const updatedAt =
+    storedValue && storedValue.updatedAt > editedAt ? storedValue.updatedAt : editedAt;
+  replaceValue(batch, { row, field, data, updatedAt, saveIndex });
+  retainForRow(batch, addedIds);
+  return null;
+}
+
 export const valueHandlers = {
   'value.set': { addReferences: addValueReferences, apply: setValue },
+  'value.add': { addReferences: addFileReferences, apply: mergeFile },
+  'value.remove': { addReferences: addFileReferences, apply: mergeFile },
 };

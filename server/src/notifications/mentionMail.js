@@ -1,0 +1,82 @@
+import { formatMessageBody } from '@fieldstone/domain';
+import { enqueueJob } from '../jobs/queries.js';
+import { renderMail } from '../mail/renderMail.js';
+import { findMailRecipient, listUserNames } from '../users/queries.js';
+import { claimUnreadMentions, releaseMentions } from './queries.js';
+
+const MAIL_DELAY_MS = 10 * 60_000;
+const LISTED_MENTION_COUNT = 20;
+const EXCERPT_LENGTH = 300;
+
+function createExcerpt(text) {
+  const characters = [...text.replace(/\s+/g, ' ').trim()];
+  const ellipsis = characters.length > EXCERPT_LENGTH ? '…' : '';
+  return characters.slice(0, EXCERPT_LENGTH).join('') + ellipsis;
+}
+
+function describeMention({ authorId, workspaceName, rowId, body, mentions }, names) {
+  // A token can hold any user's id. Only those that the server accepted as members get a name.
+  const getName = (userId) => (mentions.includes(userId) ? names.get(userId) : 'someone');
+  const location = rowId ? `a comment in ${workspaceName}` : workspaceName;
+  return `${names.get(authorId)} in ${location}: ${createExcerpt(formatMessageBody(body, getName))}`;
+}
+
+async function composeMail({ database, config }, { email, mentions }) {
+  const listedMentions = mentions.slice(0, LISTED_MENTION_COUNT);
+  const userIds = listedMentions.flatMap((mention) => [mention.authorId, ...mention.mentions]);
+  const users = await listUserNames(database, userIds);
+  const names = new Map(users.map(({ id, name }) => [id, name]));
+
+  const paragraphs = listedMentions.map((mention) => describeMention(mention, names));
+  const unlistedCount = mentions.length - listedMentions.length;
+  if (unlistedCount > 0) paragraphs.push(`And ${unlistedCount} more in the app.`);
+
+  const [{ authorId, workspaceName }] = mentions;
+  const subject =
+    mentions.length === 1
+      ? `${names.get(authorId)} mentioned you in ${workspaceName}`
+      : `You have ${mentions.length} unread mentions`;
+  return renderMail({
+    subject,
+    heading: subject,
+    paragraphs,
+    link: {
+      label: 'Open Fieldstone',
+      url: `${config.publicUrl}/join?email=${encodeURIComponent(email)}`,
+    },
+    footer: 'You can turn these e-mails off in the app, under Account.',
+  });
+}
+
+export function scheduleMentionMail(transaction, { userIds, notifiedAt }) {
+  const runAt = new Date(Date.parse(notifiedAt) + MAIL_DELAY_MS);
+  return enqueueJob(transaction, 'sendMentionMail', { userIds, notifiedAt }, { runAt });
+}
+
+async function mailUser(context, { userId, notifiedAt }) {
+  const { database, mailer } = context;
+  const email = await findMailRecipient(database, userId);
+  if (!email) return;
+  // The claim commits first, so that no row lock is held while the SMTP server answers.
+  const mentions = await claimUnreadMentions(database, { userId, notifiedAt });
+  if (mentions.length === 0) return;
+  try {
+    await mailer.sendMail({ to: email, ...(await composeMail(context, { email, mentions })) });
+  } catch (error) {
+    const ids = mentions.map(({ id }) => id);
+    await releaseMentions(database, ids);
+    throw error;
+  }
+}
+
+/**
+ * Job: mails each user who has not read a mention from `notifiedAt` or earlier. The mail includes
+ * their later unread mentions too. A rejection makes the queue retry, for the failed users only.
+ */
+export async function sendMentionMail(context, { userIds, notifiedAt }) {
+  const errors = [];
+  for (const userId of userIds) {
+    await mailUser(context, { userId, notifiedAt }).catch((error) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
+}
