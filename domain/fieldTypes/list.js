@@ -4,15 +4,22 @@ import { limits } from '../limits.js';
 import { getNameProblem, isShortText } from '../text.js';
 
 const choiceGuards = { id: isShortText, label: () => true, color: isShortText };
-const choiceMapsByOptions = new WeakMap();
+const choiceIndexesByOptions = new WeakMap();
+
+function getChoiceIndexes(options) {
+  if (!choiceIndexesByOptions.has(options)) {
+    const choices = options.choices ?? [];
+    choiceIndexesByOptions.set(options, {
+      byId: new Map(choices.map((choice) => [choice.id, choice])),
+      byLabelKey: new Map(choices.map((choice) => [getChoiceLabelKey(choice.label), choice])),
+    });
+  }
+  return choiceIndexesByOptions.get(options);
+}
 
 /** Returns the choice of a list field with this id, or undefined. */
 export function findChoice({ options }, choiceId) {
-  if (!choiceMapsByOptions.has(options)) {
-    const entries = (options.choices ?? []).map((choice) => [choice.id, choice]);
-    choiceMapsByOptions.set(options, new Map(entries));
-  }
-  return choiceMapsByOptions.get(options).get(choiceId);
+  return getChoiceIndexes(options).byId.get(choiceId);
 }
 
 /** Returns the key under which two choice labels count as the same. */
@@ -75,8 +82,7 @@ export const listType = {
 };
 
 function findChoiceIdByLabel({ options }, label) {
-  const labelKey = getChoiceLabelKey(label);
-  return options.choices?.find((choice) => getChoiceLabelKey(choice.label) === labelKey)?.id;
+  return getChoiceIndexes(options).byLabelKey.get(getChoiceLabelKey(label))?.id;
 }
 
 function hasDuplicates(values) {
