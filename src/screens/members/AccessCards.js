@@ -1,7 +1,7 @@
 import { roles } from '@fieldstone/domain';
 import { AppText, Button, Card, IconTile, ListRow } from '../../components/ui/index.js';
 import { createStyles, useLayout } from '../../theme/index.js';
-import { roleDetails } from './roleDetails.js';
+import { roleDetails } from '../../components/members/roleDetails.js';
 
 export function RolesCard() {
   return (

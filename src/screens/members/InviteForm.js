@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatCount } from '../../components/format/formatCount.js';
 import { AppText, FormField, Icon, TextField, Touchable } from '../../components/ui/index.js';
 import { createStyles } from '../../theme/index.js';
-import { roleDetails } from './roleDetails.js';
+import { roleDetails } from '../../components/members/roleDetails.js';
 
 function RoleOption({ role, isSelected, onPress }) {
   const styles = useStyles();

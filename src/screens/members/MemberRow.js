@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AppText, Avatar, Pill } from '../../components/ui/index.js';
 import { getMemberName } from '../../data/members/memberQueries.js';
 import { createStyles, useLayout } from '../../theme/index.js';
-import { roleDetails } from './roleDetails.js';
+import { roleDetails } from '../../components/members/roleDetails.js';
 import { RoleMenu } from './RoleMenu.js';
 
 const statusColumnWidth = 150;

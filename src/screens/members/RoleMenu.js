@@ -2,7 +2,7 @@ import { roles } from '@fieldstone/domain';
 import { ActionMenu, Icon, Pill, Spinner, Touchable } from '../../components/ui/index.js';
 import { getMemberName } from '../../data/members/memberQueries.js';
 import { createStyles, useTheme } from '../../theme/index.js';
-import { roleDetails } from './roleDetails.js';
+import { roleDetails } from '../../components/members/roleDetails.js';
 import { useMemberActions } from './useMemberActions.js';
 
 /** A member's role, as a button that lets an owner change it or remove the member. */

@@ -2,7 +2,7 @@ import { useConfirm, useToast } from '../../components/ui/index.js';
 import { changeMemberRole, removeMember } from '../../data/members/memberCommands.js';
 import { getMemberName } from '../../data/members/memberQueries.js';
 import { useCommand } from '../../data/runtime/useCommand.js';
-import { roleDetails } from './roleDetails.js';
+import { roleDetails } from '../../components/members/roleDetails.js';
 
 function getRemovalQuestion(member, workspace) {
   const name = getMemberName(member);
