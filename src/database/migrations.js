@@ -84,8 +84,9 @@ export const migrations = [
   -- Every word that a table's rows have held: the dictionary for correcting a search.
   CREATE TABLE table_words (
     table_key INTEGER NOT NULL,
+    word_length INTEGER NOT NULL,
     word TEXT NOT NULL,
-    PRIMARY KEY (table_key, word)
+    PRIMARY KEY (table_key, word_length, word)
   ) WITHOUT ROWID;
   CREATE TRIGGER delete_table_words AFTER DELETE ON structure BEGIN
     DELETE FROM table_words WHERE table_key = OLD.key;

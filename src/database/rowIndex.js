@@ -8,7 +8,7 @@ import { getStructureRecord, listStructureRecords } from './structure.js';
 const rowsPerStep = 500;
 
 // Alphabets from Latin to Arabic, whose words are separated by spaces.
-const wordPattern = /[a-z'\u00c0-\u06ff-]{3,40}/g;
+const wordPattern = /[a-z'\u00c0-\u06ff-]{3,}/g;
 
 /** Returns the distinct words of normalized text that a misspelled search can be corrected to. */
 export function listDictionaryWords(text) {
@@ -72,7 +72,8 @@ async function addToIndex(transaction, tableId, rows) {
 
   const words = listDictionaryWords(tuples.map(([, , , searchText]) => searchText).join('\n'));
   await transaction.run(
-    'INSERT OR IGNORE INTO table_words (table_key, word) SELECT ?, value FROM json_each(?)',
+    `INSERT OR IGNORE INTO table_words (table_key, word_length, word)
+     SELECT ?, length(value), value FROM json_each(?)`,
     [table.key, JSON.stringify(words)],
   );
 }

@@ -147,30 +147,15 @@ async function findRows(reader, query, { fields, sortKeys, values }) {
   const groupFilter = createGroupFilter(query.group, fields);
   const conditionFilter = createConditionsSql(conditions, fields, context);
 
-  function getSearchResult(terms) {
-    const searchFilter = createSearchSql(terms, fields, context);
-    const filter = joinWithAnd([tableFilter, groupFilter, conditionFilter, searchFilter]);
-    return getResult(reader, { filter, sortKeys, values });
-  }
-
+  // Correction looks at the whole table, so the columns of a board all get the same one.
   const words = listSearchWords(search ?? '');
-  const isFiltered = conditions.length > 0 || Boolean(query.group);
-  const exactResult = await getSearchResult(words.map((word) => [word]));
-  const correctedTerms =
-    exactResult.rowCount === 0 &&
-    !(await hasExactMatchInAnyGroup(reader, query, fields)) &&
-    (await correctSearchWords(reader, words, { tableFilter, fields, context, isFiltered }));
-  if (!correctedTerms) return { ...exactResult, isFuzzy: false };
+  const correctedTerms = await correctSearchWords(reader, words, { tableFilter, fields, context });
+  const terms = correctedTerms ?? words.map((word) => [word]);
+  const searchFilter = createSearchSql(terms, fields, context);
 
-  const fuzzyResult = await getSearchResult(correctedTerms);
-  return { ...fuzzyResult, isFuzzy: fuzzyResult.rowCount > 0 };
-}
-
-// A search is corrected for all groups or for none, so that they add up to the ungrouped result.
-async function hasExactMatchInAnyGroup(reader, query, fields) {
-  if (!query.group || !query.search) return false;
-  const { rowCount, isFuzzy } = await findSortedRows(reader, { ...query, group: null }, fields);
-  return rowCount > 0 && !isFuzzy;
+  const filter = joinWithAnd([tableFilter, groupFilter, conditionFilter, searchFilter]);
+  const result = await getResult(reader, { filter, sortKeys, values });
+  return { ...result, isFuzzy: correctedTerms !== null && result.rowCount > 0 };
 }
 
 async function createTableFilter(reader, tableId) {

@@ -14,6 +14,7 @@ import { joinSql, joinWithOr, runSql, sql } from './sql.js';
 
 // A shorter word is one edit away from too many others.
 const minimumWordLength = 4;
+const maximumWordLength = 40;
 const lengthForTwoTypos = 8;
 const maximumMisspelledWordCount = 3;
 const candidateCount = 100;
@@ -25,17 +26,15 @@ const lastCorrectionsByReader = new WeakMap();
  * Returns the terms for `createSearchSql` in which each word that occurs nowhere in the table is
  * replaced by its closest words, or null when that would not find more than `words` do.
  *
- * @param {string[]} words The words of a search that found no row.
- * @param {{ tableFilter, fields, context, isFiltered: boolean }} scope `isFiltered` tells that the
- *   search covered only some rows of the table.
+ * @param {string[]} words The words of a search.
+ * @param {{ tableFilter, fields, context }} scope
  */
 export async function correctSearchWords(reader, words, scope) {
   if (!words.some(isCorrectable)) return null;
 
   // The window, its summary and every column of a board ask for the same words.
-  const { tableFilter, fields, isFiltered } = scope;
   const revision = await getIndexRevision(reader);
-  const key = JSON.stringify([revision, words, tableFilter, fields, isFiltered]);
+  const key = JSON.stringify([revision, words, scope.tableFilter, scope.fields]);
   if (lastCorrectionsByReader.get(reader)?.key !== key) {
     lastCorrectionsByReader.set(reader, { key, terms: await findTerms(reader, words, scope) });
   }
@@ -43,11 +42,10 @@ export async function correctSearchWords(reader, words, scope) {
 }
 
 async function findTerms(reader, words, scope) {
-  const isAbsent = words.length === 1 && !scope.isFiltered;
   const terms = [];
   let misspelledWordCount = 0;
   for (const word of words) {
-    if (!isCorrectable(word) || (!isAbsent && (await isWordInTable(reader, word, scope)))) {
+    if (!isCorrectable(word) || (await isWordInTable(reader, word, scope))) {
       terms.push([word]);
       continue;
     }
@@ -62,7 +60,8 @@ async function findTerms(reader, words, scope) {
 
 // A near miss of a number or a code is another thing rather than a typo.
 function isCorrectable(word) {
-  return word.length >= minimumWordLength && listDictionaryWords(word)[0] === word;
+  const hasWordLength = word.length >= minimumWordLength && word.length <= maximumWordLength;
+  return hasWordLength && listDictionaryWords(word)[0] === word;
 }
 
 async function isWordInTable(reader, word, { tableFilter, fields, context }) {
@@ -73,7 +72,10 @@ async function isWordInTable(reader, word, { tableFilter, fields, context }) {
 
   const isInDictionary =
     listFieldWords(fields).some((fieldWord) => fieldWord.includes(word)) ||
-    (await hasMatch(sql`table_words`, createGlobSql(word)));
+    (await hasMatch(
+      sql`table_words`,
+      sql`word_length >= ${word.length} AND ${createGlobSql(word)}`,
+    ));
   // The dictionary also has words that were since edited away.
   return isInDictionary && hasMatch(sql`row_index`, createWordSql(word, fields, context));
 }
@@ -82,7 +84,8 @@ async function findCorrections(reader, word, { tableFilter, fields }) {
   async function searchCandidates(clauses, typoCount) {
     const rows = await runSql(
       reader,
-      sql`SELECT word FROM table_words WHERE ${tableFilter} AND ${clauses} LIMIT ${candidateCount}`,
+      sql`SELECT word FROM table_words WHERE ${tableFilter}
+          AND word_length >= ${word.length - typoCount} AND ${clauses} LIMIT ${candidateCount}`,
     );
     const pieces = [...splitWord(word, typoCount + 1), ...listTranspositions(word)];
     const fieldWords = listFieldWords(fields)
@@ -125,7 +128,7 @@ function createOneTypoSql(word) {
     sql`${createGlobSql(tail)} AND ${matchAny(headEdits)}`,
     createGlobSql(transposeLetters(word, head.length - 1)),
   ]);
-  return sql`${filter} ORDER BY abs(length(word) - ${word.length})`;
+  return sql`${filter} ORDER BY abs(word_length - ${word.length})`;
 }
 
 /** Matches words with an intact third of `word`, and puts the most shared trigrams first. */
