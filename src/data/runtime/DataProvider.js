@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { useAdapters } from '../../adapters/AdapterContext.js';
-import { createRuntime } from './createRuntime.js';
+import { acquireRuntime } from './acquireRuntime.js';
 import { connectLiveQueries, createQueryClient } from './queryClient.js';
 import { RuntimeContext } from './RuntimeContext.js';
 
@@ -14,13 +14,13 @@ export function DataProvider({ children }) {
   const [{ runtime, error }, setStartup] = useState({});
 
   useEffect(() => {
-    const startup = createRuntime(adapters).then(
-      (startedRuntime) => {
+    const startup = acquireRuntime(adapters).then(
+      ({ runtime: startedRuntime, release }) => {
         const disconnect = connectLiveQueries(startedRuntime, queryClient);
         setStartup({ runtime: startedRuntime });
         return () => {
           disconnect();
-          return startedRuntime.stop();
+          return release();
         };
       },
       (startupError) => setStartup({ error: startupError }),
