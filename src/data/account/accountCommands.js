@@ -14,6 +14,12 @@ export async function updateDisplayName(session, { displayName }) {
   session.requestSync({ refreshList: true });
 }
 
+/** Sets whether the server e-mails notifications that stay unread. Needs a connection. */
+export async function setEmailsNotifications(session, { emailsNotifications }) {
+  const { user } = await session.api.updateProfile({ emailsNotifications });
+  session.dispatch(userUpdated(user));
+}
+
 /** Switches to the server at a typed address once it answers. Nobody may be signed in. */
 export async function changeServer(runtime, address) {
   if (runtime.getSession()) {

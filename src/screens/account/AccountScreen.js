@@ -2,6 +2,7 @@ import { accentColors } from '@fieldstone/domain';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useAdapters } from '../../adapters/AdapterContext.js';
+import { EmailSwitchCard } from '../../components/notifications/EmailSwitchCard.js';
 import { MainScaffold } from '../../components/shell/MainScaffold.js';
 import { Banner, Card, IconTile, ListRow, SegmentedControl } from '../../components/ui/index.js';
 import { useAccount, useAppearance } from '../../data/account/accountHooks.js';
@@ -84,6 +85,7 @@ export function AccountScreen() {
       <ProfileCard user={user} />
       <View style={[{ gap }, isWide && styles.columns]}>
         <View style={columnStyle}>
+          <EmailSwitchCard title="Notifications" />
           <DetailsCard organization={user.organization} serverUrl={serverUrl} />
         </View>
         <View style={columnStyle}>
