@@ -2,9 +2,10 @@ import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { formatCount } from '../../../components/format/formatCount.js';
-import { AppText, IconButton, Pill } from '../../../components/ui/index.js';
+import { AppText, IconButton } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
 import { CardList } from './CardList.js';
+import { ColumnLabel } from './ColumnLabel.js';
 import { DropPlaceholder } from './DropPlaceholder.js';
 
 /** `placeholderHeight` is set while a card from another column is held over this one. */
@@ -19,7 +20,7 @@ export const BoardColumn = memo(function BoardColumn({
   onCreateRow,
 }) {
   const styles = useStyles();
-  const { choiceId, label, color, rowCount, isAssignable } = column;
+  const { choiceId, label, rowCount, isAssignable } = column;
   const fieldId = groupField.id;
   const columnQuery = useMemo(
     () => ({ ...query, group: { fieldId, choiceId } }),
@@ -45,12 +46,7 @@ export const BoardColumn = memo(function BoardColumn({
           accessibilityLabel={`${label}, ${formatCount(rowCount, 'card')}`}
           style={styles.title}
         >
-          <Pill
-            label={label}
-            color={color}
-            isSolid={Boolean(color)}
-            style={!color && styles.emptyValuePill}
-          />
+          <ColumnLabel column={column} />
           <AppText variant="secondaryStrong" color="textSecondary" isTabular>
             {rowCount.toLocaleString()}
           </AppText>
@@ -103,5 +99,4 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  emptyValuePill: { backgroundColor: colors.raised },
 }));

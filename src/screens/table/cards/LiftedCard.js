@@ -42,6 +42,6 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     pointerEvents: 'none',
     borderRadius: radii.row,
     backgroundColor: colors.raised,
-    boxShadow: shadows.floating,
+    boxShadow: `0 0 0 1px ${colors.selectedBorder}, ${shadows.floating}`,
   },
 }));

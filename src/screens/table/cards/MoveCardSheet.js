@@ -2,8 +2,9 @@ import { normalizeSearchText } from '@fieldstone/domain';
 import { useState } from 'react';
 
 import { AppText, SearchField, Sheet } from '../../../components/ui/index.js';
-import { OptionLabel, SelectOption } from '../../../components/ui/SelectOption.js';
+import { SelectOption } from '../../../components/ui/SelectOption.js';
 import { createStyles } from '../../../theme/index.js';
+import { ColumnLabel } from './ColumnLabel.js';
 
 const searchThreshold = 12;
 const maximumOptionCount = 50;
@@ -29,7 +30,7 @@ function ColumnOptions({ columns, currentChoiceId, onSelect }) {
           isSelected={column.choiceId === currentChoiceId}
           onPress={() => onSelect(column)}
         >
-          <OptionLabel option={column} />
+          <ColumnLabel column={column} />
         </SelectOption>
       ))}
       {note && (
