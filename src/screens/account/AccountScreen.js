@@ -2,12 +2,12 @@ import { accentColors } from '@fieldstone/domain';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useAdapters } from '../../adapters/AdapterContext.js';
+import { formatServerUrl } from '../../components/format/formatServerUrl.js';
 import { EmailSwitchCard } from '../../components/notifications/EmailSwitchCard.js';
 import { MainScaffold } from '../../components/shell/MainScaffold.js';
 import { Banner, Card, IconTile, ListRow, SegmentedControl } from '../../components/ui/index.js';
 import { useAccount, useAppearance } from '../../data/account/accountHooks.js';
 import { createStyles, useLayout } from '../../theme/index.js';
-import { formatServerUrl } from '../signIn/formatServerUrl.js';
 import { ProfileCard } from './ProfileCard.js';
 import { SignOutCard } from './SignOutCard.js';
 

@@ -1,10 +1,10 @@
 import { isEmailAddress } from '@fieldstone/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { formatServerUrl } from '../../components/format/formatServerUrl.js';
 import { AppText, Banner, Button, TextField } from '../../components/ui/index.js';
 import { useAccount, useRequestCode } from '../../data/account/accountHooks.js';
 import { createStyles } from '../../theme/index.js';
-import { formatServerUrl } from './formatServerUrl.js';
 import { RetryBanner } from './RetryBanner.js';
 import { ServerSheet } from './ServerSheet.js';
 import { SignInLayout } from './SignInLayout.js';

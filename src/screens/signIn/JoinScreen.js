@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { formatServerUrl } from '../../components/format/formatServerUrl.js';
 import { formatCount } from '../../components/format/formatCount.js';
 import { useHomePath } from '../../components/shell/useHomePath.js';
 import { AppText, Banner, Button, Card, FormField } from '../../components/ui/index.js';
 import { useAccount, useChangeServer, useSignOut } from '../../data/account/accountHooks.js';
 import { useSyncNow, useSyncStatus } from '../../data/sync/syncHooks.js';
 import { createStyles } from '../../theme/index.js';
-import { formatServerUrl } from './formatServerUrl.js';
 import { getInvitationStep, parseInvitation } from './invitation.js';
 import { RetryBanner } from './RetryBanner.js';
 import { SignInLayout } from './SignInLayout.js';

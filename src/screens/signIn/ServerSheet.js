@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { formatServerUrl } from '../../components/format/formatServerUrl.js';
 import { Button, Sheet, TextField } from '../../components/ui/index.js';
 import { useAccount, useChangeServer } from '../../data/account/accountHooks.js';
-import { formatServerUrl } from './formatServerUrl.js';
 
 export function ServerSheet({ onChanged, onClose }) {
   const { serverUrl } = useAccount();
