@@ -14,7 +14,7 @@ export async function getProjectedRecords(reader, type, ids, knownServerRecords)
 
   const serverRecords = knownServerRecords ?? (await getServerRecords(reader, type, ids));
   const entriesByRecordId = await getEntriesByRecordId(reader, type, ids);
-  for (const id of ids) {
+  for (const id of new Set(ids)) {
     const entries = entriesByRecordId.get(id) ?? [];
     const record = projectRecord(serverRecords.get(id), entries, reader.userId);
     if (record) records.set(id, record);
