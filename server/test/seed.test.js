@@ -29,3 +29,25 @@ test('seeding again changes nothing', async () => {
 
   expect(await anna.listWorkspaces()).toEqual(workspaces);
 });
+
+test('Anna has two unread mentions', async () => {
+  const anna = await server.createClient(people.anna.email);
+
+  const mentions = await anna.listNotifications('mention');
+
+  expect(mentions.filter(({ read }) => !read)).toHaveLength(2);
+});
+
+test('the newest files of Site visits are two photos and a PDF', async () => {
+  const anna = await server.createClient(people.anna.email);
+  const workspace = (await anna.listWorkspaces()).find(({ name }) => name === 'Site visits');
+
+  const { attachments } = await anna.pull(workspace.id);
+
+  attachments.sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+  expect(attachments.slice(-3)).toMatchObject([
+    { mime: 'image/jpeg', hasThumbnail: true },
+    { mime: 'image/jpeg', hasThumbnail: true },
+    { mime: 'application/pdf', isUploaded: true },
+  ]);
+});

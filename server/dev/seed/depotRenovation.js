@@ -1,3 +1,4 @@
+import { depotRenovationMessages } from './conversations.js';
 import {
   colors,
   defineCheckbox,
@@ -18,6 +19,7 @@ export const depotRenovation = {
   templateKey: 'projects',
   members: { lena: 'owner', marco: 'editor', omar: 'editor', anna: 'owner' },
   idleHours: 70,
+  messages: depotRenovationMessages,
   tables: [
     {
       name: 'Tasks',

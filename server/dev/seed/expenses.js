@@ -1,3 +1,4 @@
+import { expensesMessages } from './conversations.js';
 import {
   colors,
   defineCheckbox,
@@ -24,6 +25,7 @@ export const expenses = {
   templateKey: 'expenses',
   members: { anna: 'owner', tom: 'editor', lena: 'editor' },
   idleHours: 22,
+  messages: expensesMessages,
   tables: [
     {
       name: 'Expenses',

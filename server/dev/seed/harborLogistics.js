@@ -1,3 +1,4 @@
+import { harborLogisticsMessages } from './conversations.js';
 import {
   colors,
   defineCheckbox,
@@ -18,6 +19,7 @@ export const harborLogistics = {
   templateKey: 'crm',
   members: { anna: 'owner', maria: 'editor', jonas: 'viewer' },
   idleHours: 1.7,
+  messages: harborLogisticsMessages,
   tables: [
     {
       name: 'Contracts',

@@ -1,3 +1,4 @@
+import { openDayMessages } from './conversations.js';
 import {
   colors,
   defineCheckbox,
@@ -18,6 +19,7 @@ export const openDay = {
   templateKey: 'events',
   members: { omar: 'owner', priya: 'editor', anna: 'owner' },
   idleHours: 95,
+  messages: openDayMessages,
   tables: [
     {
       name: 'Guests',

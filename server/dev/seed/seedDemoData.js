@@ -1,7 +1,6 @@
 import { canWriteRows } from '@fieldstone/domain';
 import { addMember } from '../../src/members/service.js';
 import { insertOrganization, upsertAdmin } from '../../src/organizations/queries.js';
-import { writeItems } from '../../src/sync/writeItems.js';
 import { updateDisplayName } from '../../src/users/queries.js';
 import { addUserPermissions, registerUser } from '../../src/users/service.js';
 import { getSeedId } from './definitions.js';
@@ -10,7 +9,10 @@ import { expenses } from './expenses.js';
 import { harborLogistics } from './harborLogistics.js';
 import { openDay } from './openDay.js';
 import { organization, people } from './people.js';
+import { uploadSeedFile } from './seedFiles.js';
+import { seedMessages } from './seedMessages.js';
 import { siteVisits } from './siteVisits.js';
+import { writeSeedItems } from './writeSeedItems.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -56,15 +58,6 @@ function createRowItems(workspace, table, rowIndex) {
   return [{ type: 'row.create', id: rowId, data: { tableId: getId(), createdAt } }, ...valueItems];
 }
 
-/** Writes through the same function as a push, and throws when it refuses an item. */
-export async function writeSeedItems({ context, transaction }, { workspaceId, user, items }) {
-  const actor = { id: user.id, user };
-  const results = await writeItems(context, transaction, { workspaceId, actor, items });
-  const index = results.findIndex((result) => result.status !== 'ok');
-  if (index === -1) return;
-  throw new Error(`Seed item ${JSON.stringify(items[index])} failed: ${results[index].reason}`);
-}
-
 async function seedUsers({ context, transaction }, organizationId) {
   const users = {};
   for (const [key, { email, displayName, isAdmin }] of Object.entries(people)) {
@@ -107,15 +100,18 @@ async function seedWorkspace(seeder, workspace) {
     );
     await writeSeedItems(seeder, { workspaceId, user, items });
   }
+  await seedMessages(seeder, workspace);
 }
 
-/** Adds the demo organization in one transaction. Does nothing when it exists. */
-export function seedDemoData(context) {
-  return context.database.runTransaction(async (transaction) => {
+/** Adds the demo organization in one transaction, then its files. Does nothing when it exists. */
+export async function seedDemoData(context) {
+  const uploads = [];
+  await context.database.runTransaction(async (transaction) => {
     const created = await insertOrganization(transaction, organization);
     if (!created) return;
     const users = await seedUsers({ context, transaction }, created.id);
-    const seeder = { context, transaction, users };
+    const seeder = { context, transaction, users, uploads };
     for (const workspace of workspaces) await seedWorkspace(seeder, workspace);
   });
+  await Promise.all(uploads.map((upload) => uploadSeedFile(context, upload)));
 }

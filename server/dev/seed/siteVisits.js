@@ -1,3 +1,4 @@
+import { siteVisitsMessages } from './conversations.js';
 import {
   colors,
   defineCheckbox,
@@ -117,6 +118,7 @@ export const siteVisits = {
   templateKey: 'field_operations',
   members: { anna: 'owner', marco: 'editor', priya: 'editor', tom: 'viewer' },
   idleHours: 0.3,
+  messages: siteVisitsMessages,
   tables: [
     {
       name: 'Visits',
