@@ -159,7 +159,7 @@ paths:
     post:
       operationId: inviteMember
       summary: Invites an address. Owners only.
-      description: Errors include `already_member`.
+      description: Errors include `already_member`, `user_deactivated` and `guests_not_allowed`.
       requestBody:
         required: true
         content:
@@ -356,11 +356,400 @@ paths:
                   nextCursor: { $ref: '#/components/schemas/OptionalId' }
         default: { $ref: '#/components/responses/Error' }
 
+  /admin/overview:
+    get:
+      operationId: getAdminOverview
+      summary: Returns the figures of the admin's organization.
+      description: >-
+        Every operation under `/admin` answers `forbidden` to a user who is not an admin, and
+        `not_found` for a record of another organization.
+      responses:
+        '200':
+          description: The overview.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminOverview' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/policy:
+    get:
+      operationId: getPolicy
+      summary: Returns the organization's policy.
+      responses:
+        '200':
+          description: The policy.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Policy' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updatePolicy
+      summary: Changes the organization's policy.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [allowsGuestInvitations]
+              properties:
+                allowsGuestInvitations: { type: boolean }
+      responses:
+        '200':
+          description: The policy.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Policy' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/users:
+    get:
+      operationId: listAdminUsers
+      summary: Lists members and guests by name. Searches name and address.
+      description: >-
+        `activeMembers` are those who can receive a workspace.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/PageCursor'
+        - $ref: '#/components/parameters/PageLimit'
+        - name: filter
+          in: query
+          schema:
+            type: string
+            enum: [all, admins, members, activeMembers, guests, deactivated]
+            default: all
+      responses:
+        '200':
+          description: A page. `nextCursor` is null on the last one.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [users, nextCursor]
+                properties:
+                  users:
+                    type: array
+                    items: { $ref: '#/components/schemas/AdminUser' }
+                  nextCursor: { type: string, nullable: true }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/users/{userId}:
+    parameters:
+      - name: userId
+        in: path
+        required: true
+        schema: { $ref: '#/components/schemas/Id' }
+    get:
+      operationId: getAdminUser
+      summary: Returns a user with their devices and their workspaces in this organization.
+      responses:
+        '200':
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminUserDetail' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateAdminUser
+      summary: Activates or deactivates a user, or grants or removes the admin role.
+      description: >-
+        Errors include `last_admin`. A guest cannot be an admin.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              properties:
+                isActive: { type: boolean }
+                isAdmin: { type: boolean }
+      responses:
+        '200':
+          description: The changed user.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminUserDetail' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/devices:
+    get:
+      operationId: listAdminDevices
+      summary: Lists members' signed-in devices by user name. Searches user, model and app version.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/PageCursor'
+        - $ref: '#/components/parameters/PageLimit'
+        - name: filter
+          in: query
+          schema:
+            type: string
+            enum: [all, stale]
+            default: all
+      responses:
+        '200':
+          description: A page. `nextCursor` is null on the last one.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [devices, nextCursor]
+                properties:
+                  devices:
+                    type: array
+                    items: { $ref: '#/components/schemas/AdminDevice' }
+                  nextCursor: { type: string, nullable: true }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/devices/{deviceId}:
+    parameters:
+      - name: deviceId
+        in: path
+        required: true
+        schema: { $ref: '#/components/schemas/Id' }
+    delete:
+      operationId: eraseDevice
+      summary: Signs out a member's device, which erases its data at its next contact.
+      responses:
+        '204': { description: Signed out. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/keys:
+    get:
+      operationId: listApiKeys
+      summary: Lists API keys, newest first. Searches label and prefix.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/PageCursor'
+        - $ref: '#/components/parameters/PageLimit'
+        - name: filter
+          in: query
+          schema:
+            type: string
+            enum: [all, active, revoked]
+            default: all
+      responses:
+        '200':
+          description: A page. `nextCursor` is null on the last one.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [keys, nextCursor]
+                properties:
+                  keys:
+                    type: array
+                    items: { $ref: '#/components/schemas/ApiKey' }
+                  nextCursor: { type: string, nullable: true }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createApiKey
+      summary: Creates an API key, and mails the owners of its workspaces.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [label]
+              properties:
+                label: { type: string, description: 1 to 80 characters. }
+                isReadOnly: { type: boolean, default: false }
+                workspaceIds:
+                  type: array
+                  nullable: true
+                  description: Absent or null means all workspaces, later ones too.
+                  minItems: 1
+                  maxItems: 200
+                  uniqueItems: true
+                  items: { $ref: '#/components/schemas/Id' }
+      responses:
+        '201':
+          description: The only response that contains `key`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CreatedApiKey' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/keys/{keyId}:
+    parameters:
+      - name: keyId
+        in: path
+        required: true
+        schema: { $ref: '#/components/schemas/Id' }
+    delete:
+      operationId: revokeApiKey
+      summary: Revokes an API key. Repeating it changes nothing.
+      responses:
+        '204': { description: Revoked. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/workspaces:
+    get:
+      operationId: listAdminWorkspaces
+      summary: Lists workspace metadata by name. Searches name and owners.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/PageCursor'
+        - $ref: '#/components/parameters/PageLimit'
+        - name: filter
+          in: query
+          schema:
+            type: string
+            enum: [all, needsOwner, withGuests]
+            default: all
+      responses:
+        '200':
+          description: A page. `nextCursor` is null on the last one.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [workspaces, nextCursor]
+                properties:
+                  workspaces:
+                    type: array
+                    items: { $ref: '#/components/schemas/AdminWorkspace' }
+                  nextCursor: { type: string, nullable: true }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/workspaces/{workspaceId}:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+    get:
+      operationId: getAdminWorkspace
+      summary: Returns the metadata of one workspace.
+      responses:
+        '200':
+          description: The workspace.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminWorkspace' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/workspaces/{workspaceId}/transfer:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+    post:
+      operationId: transferWorkspace
+      summary: Makes an active member of the organization the only owner.
+      description: >-
+        The previous owners become editors. They and the new owner are told by mail.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [userId]
+              properties:
+                userId: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200':
+          description: The changed workspace.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdminWorkspace' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/audit:
+    get:
+      operationId: listAuditEntries
+      summary: Lists audit entries, newest first. Searches the sentence and the actor's address.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/AuditActorId'
+        - $ref: '#/components/parameters/AuditCategory'
+        - $ref: '#/components/parameters/AuditAction'
+        - $ref: '#/components/parameters/AuditFrom'
+        - $ref: '#/components/parameters/AuditTo'
+        - $ref: '#/components/parameters/PageCursor'
+        - $ref: '#/components/parameters/PageLimit'
+      responses:
+        '200':
+          description: A page. `nextCursor` is null on the last one.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [entries, nextCursor]
+                properties:
+                  entries:
+                    type: array
+                    items: { $ref: '#/components/schemas/AuditEntry' }
+                  nextCursor: { type: string, nullable: true }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/audit/export:
+    get:
+      operationId: exportAuditEntries
+      summary: Streams every matching entry as CSV, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/AuditActorId'
+        - $ref: '#/components/parameters/AuditCategory'
+        - $ref: '#/components/parameters/AuditAction'
+        - $ref: '#/components/parameters/AuditFrom'
+        - $ref: '#/components/parameters/AuditTo'
+      responses:
+        '200':
+          description: UTF-8 with a byte order mark.
+          content:
+            text/csv:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer }
 
   parameters:
+    Search:
+      name: search
+      in: query
+      description: Every word must match, in any case.
+      allowReserved: true
+      allowEmptyValue: true
+      schema: { type: string, maxLength: 200, pattern: '^[^\x00]*$' }
+    PageCursor:
+      name: cursor
+      in: query
+      description: The previous page's `nextCursor`.
+      schema: { type: string, maxLength: 2000 }
+    PageLimit:
+      name: limit
+      in: query
+      schema: { type: integer, minimum: 1, maximum: 200, default: 50 }
+    AuditActorId:
+      name: actorId
+      in: query
+      description: The user or API key that acted.
+      schema: { $ref: '#/components/schemas/Id' }
+    AuditCategory:
+      name: category
+      in: query
+      schema: { $ref: '#/components/schemas/AuditCategory' }
+    AuditAction:
+      name: action
+      in: query
+      description: One action, such as `key.revoke`.
+      schema: { type: string, pattern: '^[a-zA-Z.]+$' }
+    AuditFrom:
+      name: from
+      in: query
+      description: Inclusive.
+      allowReserved: true
+      schema: { type: string, format: date-time }
+    AuditTo:
+      name: to
+      in: query
+      description: Exclusive.
+      allowReserved: true
+      schema: { type: string, format: date-time }
     WorkspaceId:
       name: workspaceId
       in: path
@@ -659,6 +1048,252 @@ components:
         read: { type: boolean }
         at: { $ref: '#/components/schemas/Timestamp' }
         revision: { $ref: '#/components/schemas/Revision' }
+
+    Policy:
+      type: object
+      required: [allowsGuestInvitations]
+      properties:
+        allowsGuestInvitations:
+          { type: boolean, description: When false only admins invite guests. }
+    Person:
+      type: object
+      required: [id, email, displayName]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        email: { type: string }
+        displayName: { type: string, nullable: true }
+    AdminOverview:
+      type: object
+      required:
+        [
+          organization,
+          policy,
+          users,
+          devices,
+          workspaces,
+          activeKeyCount,
+          lastAuditEntryAt,
+          activity,
+        ]
+      properties:
+        organization:
+          type: object
+          required: [id, name, domain]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            name: { type: string }
+            domain: { type: string }
+        policy: { $ref: '#/components/schemas/Policy' }
+        users:
+          type: object
+          required:
+            [memberCount, guestCount, activeCount, adminCount, deactivatedCount, seenThisWeekCount]
+          properties:
+            memberCount: { type: integer, description: Includes deactivated members. }
+            guestCount: { type: integer, description: Includes deactivated guests. }
+            activeCount:
+              { type: integer, description: Members and guests that are not deactivated. }
+            adminCount: { type: integer }
+            deactivatedCount: { type: integer }
+            seenThisWeekCount:
+              { type: integer, description: Active members seen in the last 7 days. }
+        devices:
+          type: object
+          required: [signedInCount, staleCount]
+          properties:
+            signedInCount: { type: integer }
+            staleCount: { type: integer, description: Not synced for 7 days. }
+        workspaces:
+          type: object
+          required: [count, withGuestsCount, needsOwnerCount, rowCount, storageBytes]
+          properties:
+            count: { type: integer }
+            withGuestsCount: { type: integer }
+            needsOwnerCount: { type: integer }
+            rowCount: { type: integer }
+            storageBytes: { type: integer, description: Uploaded files. }
+        activeKeyCount: { type: integer }
+        lastAuditEntryAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+        activity:
+          type: array
+          description: The last 30 UTC days, oldest first.
+          items:
+            type: object
+            required: [date, changeCount, messageCount]
+            properties:
+              date: { type: string, description: YYYY-MM-DD. }
+              changeCount: { type: integer, description: Changes to rows and structure. }
+              messageCount: { type: integer }
+    AdminUser:
+      allOf:
+        - $ref: '#/components/schemas/Person'
+        - type: object
+          required: [isAdmin, isGuest, isActive, lastSeenAt, deviceCount]
+          properties:
+            isAdmin: { type: boolean }
+            isGuest: { type: boolean }
+            isActive: { type: boolean }
+            lastSeenAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+            deviceCount:
+              { type: integer, nullable: true, description: Null for a guest. So is `lastSeenAt`. }
+    AdminUserDetail:
+      allOf:
+        - $ref: '#/components/schemas/AdminUser'
+        - type: object
+          required: [workspaces, devices, signedOutDevices]
+          properties:
+            workspaces:
+              type: array
+              items:
+                type: object
+                required: [id, name, kind, color, role, isOnlyOwner]
+                properties:
+                  id: { $ref: '#/components/schemas/Id' }
+                  name: { type: string }
+                  kind: { $ref: '#/components/schemas/WorkspaceKind' }
+                  color: { type: string }
+                  role: { $ref: '#/components/schemas/Role' }
+                  isOnlyOwner: { type: boolean, description: No other owner is active. }
+            devices:
+              type: array
+              description: Signed in. Empty for a guest.
+              items: { $ref: '#/components/schemas/AdminDevice' }
+            signedOutDevices:
+              type: array
+              description: Signed out by an admin in the last 30 days.
+              items: { $ref: '#/components/schemas/AdminDevice' }
+    AdminDevice:
+      type: object
+      required:
+        [
+          id,
+          user,
+          model,
+          platform,
+          appVersion,
+          signedInAt,
+          lastSyncAt,
+          isStale,
+          isCurrent,
+          signedOutAt,
+          erasedAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        user: { $ref: '#/components/schemas/Person' }
+        model: { type: string, nullable: true }
+        platform: { type: string, nullable: true }
+        appVersion: { type: string, nullable: true }
+        signedInAt: { $ref: '#/components/schemas/Timestamp' }
+        lastSyncAt: { $ref: '#/components/schemas/Timestamp' }
+        isStale: { type: boolean, description: Not synced for 7 days. }
+        isCurrent: { type: boolean, description: The device that made this request. }
+        signedOutAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+        erasedAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+    ApiKey:
+      type: object
+      required:
+        [id, label, prefix, isReadOnly, workspaces, createdBy, createdAt, lastUsedAt, revokedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        label: { type: string }
+        prefix: { type: string, description: The first characters of the key. }
+        isReadOnly: { type: boolean }
+        workspaces:
+          type: array
+          nullable: true
+          description: Null means all workspaces.
+          items:
+            type: object
+            required: [id, name]
+            properties:
+              id: { $ref: '#/components/schemas/Id' }
+              name: { type: string }
+        createdBy: { $ref: '#/components/schemas/Person' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        lastUsedAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+        revokedAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+    CreatedApiKey:
+      allOf:
+        - $ref: '#/components/schemas/ApiKey'
+        - type: object
+          required: [key]
+          properties:
+            key: { type: string }
+    WorkspaceOwner:
+      allOf:
+        - $ref: '#/components/schemas/Person'
+        - type: object
+          required: [isActive]
+          properties:
+            isActive: { type: boolean }
+    AdminWorkspace:
+      type: object
+      required:
+        [
+          id,
+          name,
+          kind,
+          color,
+          owners,
+          needsOwner,
+          memberCount,
+          guestCount,
+          tableCount,
+          rowCount,
+          storageBytes,
+          createdAt,
+          lastActivityAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        kind: { $ref: '#/components/schemas/WorkspaceKind' }
+        color: { type: string }
+        owners:
+          type: array
+          description: Active owners first.
+          items: { $ref: '#/components/schemas/WorkspaceOwner' }
+        needsOwner: { type: boolean, description: No owner is active. }
+        memberCount: { type: integer, description: Excludes guests. }
+        guestCount: { type: integer }
+        tableCount: { type: integer }
+        rowCount: { type: integer }
+        storageBytes: { type: integer }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        lastActivityAt: { $ref: '#/components/schemas/Timestamp' }
+    AuditCategory:
+      type: string
+      enum: [signIn, membership, structure, apiKeys, singleSignOn, administration]
+    AuditEntry:
+      type: object
+      required:
+        [
+          id,
+          at,
+          category,
+          action,
+          actorId,
+          actorName,
+          actorEmail,
+          targetId,
+          target,
+          workspaceId,
+          description,
+        ]
+      properties:
+        id: { type: string }
+        at: { $ref: '#/components/schemas/Timestamp' }
+        category: { $ref: '#/components/schemas/AuditCategory' }
+        action: { type: string }
+        actorId: { $ref: '#/components/schemas/OptionalId' }
+        actorName: { type: string }
+        actorEmail:
+          { type: string, nullable: true, description: Null for an API key and for the operator. }
+        targetId: { $ref: '#/components/schemas/OptionalId' }
+        target: { type: string }
+        workspaceId: { $ref: '#/components/schemas/OptionalId' }
+        description: { type: string, description: A sentence that starts with `actorName`. }
 
     ItemResult:
       type: object

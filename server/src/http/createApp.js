@@ -6,6 +6,7 @@ import cors from 'cors';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import helmet from 'helmet';
+import { requireAdmin } from '../admin/requireAdmin.js';
 import { createDownloadRoutes, createUploadHandler } from '../attachments/routes.js';
 import { createSessionGuard } from '../auth/sessionGuard.js';
 import { createSessionRoutes, createSignInRoutes } from '../auth/routes.js';
@@ -47,6 +48,7 @@ export function createApp(context, { validateResponses }) {
   app.post('/attachments', requireSession, createUploadHandler(context));
   // A large body is read only after authentication. The limit applies after decompression.
   app.use('/sync/push', requireSession, express.json({ limit: limits.pushBytes }));
+  app.use('/admin', requireSession, requireAdmin);
   app.use(express.json());
   app.use(
     OpenApiValidator.middleware({ apiSpec: apiSpecPath, validateResponses, fileUploader: false }),
