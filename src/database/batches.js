@@ -3,32 +3,34 @@ import { limits } from '@fieldstone/domain';
 // Well under the server's limit, so that compressing a batch holds the JavaScript thread briefly.
 const maximumBatchBytes = Math.floor(limits.pushBytes / 5);
 // Bounds the entries that are read to choose a batch.
-const maximumBatchEntries = 1_000;
+export const maximumBatchEntries = 1_000;
 
 /**
- * A run of consecutive pending entries of one workspace. `items` is each entry's JSON array.
+ * Pending entries of one queue and workspace, in order. `items` is each entry's JSON array.
  *
- * @typedef {{ workspaceId: string, batchId: string, entries: object[] }} Batch
+ * @typedef {{ workspaceId: string, queue: string, batchId: string, entries: object[] }} Batch
  */
 
 /**
- * Returns the workspace's oldest unanswered batch exactly as it was stored, or stores a new one.
+ * Returns the queue's oldest unanswered batch exactly as it was stored, or stores a new one.
  *
- * @returns {Promise<Batch | null>} Null when nothing is pending.
+ * @param {Set<number>} [options.blockedSequences] Entries that a new batch leaves out.
+ * @returns {Promise<Batch | null>} Null when nothing can be sent.
  */
-export async function claimBatch(transaction, workspaceId, createId) {
+export async function claimBatch(transaction, { workspaceId, queue, blockedSequences }, createId) {
   const candidates = await transaction.getAll(
     `SELECT sequence, batch_id AS batchId, item_count AS itemCount, octet_length(items) AS byteCount
-     FROM outbox WHERE is_acknowledged = 0 AND workspace_id = ? ORDER BY sequence LIMIT ?`,
-    [workspaceId, maximumBatchEntries],
+     FROM outbox WHERE queue = ? AND is_acknowledged = 0 AND workspace_id = ?
+     ORDER BY sequence LIMIT ?`,
+    [queue, workspaceId, maximumBatchEntries],
   );
-  if (candidates.length === 0) return null;
-
-  const storedBatchId = candidates[0].batchId;
-  const batchId = storedBatchId ?? createId();
+  const storedBatchId = candidates.find((entry) => entry.batchId)?.batchId;
   const selectedEntries = storedBatchId
     ? candidates.filter((entry) => entry.batchId === storedBatchId)
-    : takeWithinLimits(candidates);
+    : takeWithinLimits(candidates.filter((entry) => !blockedSequences?.has(entry.sequence)));
+  if (selectedEntries.length === 0) return null;
+
+  const batchId = storedBatchId ?? createId();
   if (!storedBatchId) await assignBatchId(transaction, selectedEntries, batchId);
 
   const entries = await transaction.getAll(
@@ -37,7 +39,7 @@ export async function claimBatch(transaction, workspaceId, createId) {
      WHERE sequence IN (SELECT value FROM json_each(?)) ORDER BY sequence`,
     [formatSequences(selectedEntries)],
   );
-  return { workspaceId, batchId, entries };
+  return { workspaceId, queue, batchId, entries };
 }
 
 function takeWithinLimits(candidates) {
@@ -58,11 +60,13 @@ export async function halveBatch(transaction, { entries }, createId) {
   await assignBatchId(transaction, entries.slice(middleIndex), createId());
 }
 
+/** Returns false when the entries have left the outbox, as they do when a workspace is erased. */
 export async function acknowledgeBatch(transaction, { entries }) {
-  await transaction.run(
+  const { changes } = await transaction.run(
     'UPDATE outbox SET is_acknowledged = 1 WHERE sequence IN (SELECT value FROM json_each(?))',
     [formatSequences(entries)],
   );
+  return changes > 0;
 }
 
 function assignBatchId(transaction, entries, batchId) {

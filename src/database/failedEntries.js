@@ -5,7 +5,8 @@ import { getRows } from './rows.js';
 import { getStructureRecords } from './structure.js';
 
 /**
- * One refused item, followed by the items that depend on it when it is a create.
+ * One refused item, after the attachments that it needs and, when it is a create, before the items
+ * that depend on it.
  * `labels` keeps the names that make the entry readable after its workspace is erased.
  *
  * @typedef {object} FailedEntry
@@ -27,6 +28,11 @@ function parseEntry(entry) {
   return { ...entry, labels: JSON.parse(entry.labels), items: JSON.parse(entry.items) };
 }
 
+/** Returns the item that names an entry: a message or a value, not the attachments before it. */
+export function getMainItem(items) {
+  return items.find((item) => item.type !== 'attachment.create') ?? items[0];
+}
+
 /**
  * Call this before the items leave the outbox, while the records that they create are readable.
  *
@@ -35,15 +41,19 @@ function parseEntry(entry) {
 export async function addFailedEntries(transaction, workspaceId, groups) {
   for (const chunk of splitIntoChunks(groups, 500)) {
     const entries = chunk.map(({ failure: { code, reason }, items }) => {
-      const { recordType, recordId } = getItemTarget(items[0], workspaceId);
-      return { recordType, recordId, fieldId: items[0].fieldId ?? null, code, reason, items };
+      const mainItem = getMainItem(items);
+      const { recordType, recordId } = getItemTarget(mainItem, workspaceId);
+      const fieldId = mainItem.fieldId ?? null;
+      const hasMessages = items.some((item) => item.type === 'message.create');
+      return { recordType, recordId, fieldId, hasMessages, code, reason, items };
     });
     const getLabels = await loadLabels(transaction, workspaceId, entries);
     await transaction.run(
       `INSERT INTO failed_entries
-         (workspace_id, record_type, record_id, field_id, code, reason, labels, items)
+         (workspace_id, record_type, record_id, field_id, has_messages, code, reason, labels, items)
        SELECT ?, value ->> 'recordType', value ->> 'recordId', value ->> 'fieldId',
-         value ->> 'code', value ->> 'reason', value -> 'labels', value -> 'items'
+         value ->> 'hasMessages', value ->> 'code', value ->> 'reason',
+         value -> 'labels', value -> 'items'
        FROM json_each(?) ORDER BY key`,
       [
         workspaceId,
@@ -77,6 +87,15 @@ export async function listFailedEntries(reader, { recordId = null, limit = -1 } 
     `SELECT ${entryColumns} FROM failed_entries
      ${recordId ? 'WHERE record_id = ?' : ''} ORDER BY id DESC LIMIT ?`,
     recordId ? [recordId, limit] : [limit],
+  );
+  return entries.map(parseEntry);
+}
+
+/** @returns {Promise<FailedEntry[]>} The entries that create a message, oldest first. */
+export async function listFailedMessageEntries(reader, workspaceId) {
+  const entries = await reader.getAll(
+    `SELECT ${entryColumns} FROM failed_entries WHERE workspace_id = ? AND has_messages ORDER BY id`,
+    [workspaceId],
   );
   return entries.map(parseEntry);
 }

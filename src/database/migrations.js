@@ -98,4 +98,71 @@ export const migrations = [
     updated_at TEXT NOT NULL
   );
   `,
+  `
+  -- Files that exist only on this device. The id is the attachment's.
+  CREATE TABLE uploads (
+    id TEXT PRIMARY KEY,
+    workspace_id TEXT,
+    state TEXT NOT NULL DEFAULT 'picked'
+      CHECK (state IN ('picked', 'registered', 'queued', 'failed', 'discarded')),
+    path TEXT NOT NULL,
+    name TEXT NOT NULL,
+    mime TEXT NOT NULL,
+    bytes INTEGER NOT NULL,
+    width INTEGER,
+    height INTEGER,
+    created_at TEXT NOT NULL,
+    attempt_count INTEGER NOT NULL DEFAULT 0,
+    failure_reason TEXT
+  );
+
+  -- Files that the server also has.
+  CREATE TABLE cached_files (
+    attachment_id TEXT NOT NULL,
+    variant TEXT NOT NULL CHECK (variant IN ('original', 'preview', 'thumbnail')),
+    workspace_id TEXT NOT NULL,
+    path TEXT NOT NULL,
+    bytes INTEGER NOT NULL,
+    used_at INTEGER NOT NULL,
+    PRIMARY KEY (attachment_id, variant)
+  );
+
+  CREATE INDEX attachments_by_time ON server_records (data ->> 'createdAt')
+    WHERE type = 'attachment';
+  `,
+  `
+  ALTER TABLE outbox ADD COLUMN queue TEXT NOT NULL DEFAULT 'tables';
+  CREATE INDEX outbox_by_queue ON outbox (queue, is_acknowledged, workspace_id, sequence);
+
+  ALTER TABLE failed_entries ADD COLUMN has_messages INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX failed_entries_with_messages ON failed_entries (workspace_id) WHERE has_messages;
+
+  -- A thread is a workspace's chat (row_id is '') or the comments of one row.
+  -- is_incoming marks a chat message of another user that is not deleted.
+  CREATE TABLE message_index (
+    workspace_id TEXT NOT NULL,
+    row_id TEXT NOT NULL,
+    position INTEGER NOT NULL,
+    id TEXT NOT NULL UNIQUE,
+    is_deleted INTEGER NOT NULL,
+    is_incoming INTEGER NOT NULL,
+    mentions_user INTEGER NOT NULL,
+    mentioned_ids TEXT NOT NULL,
+    search_text TEXT NOT NULL,
+    PRIMARY KEY (workspace_id, row_id, position, id)
+  ) WITHOUT ROWID;
+  CREATE INDEX message_index_incoming
+    ON message_index (workspace_id, position, mentions_user, is_incoming) WHERE is_incoming = 1;
+  CREATE INDEX message_index_comments ON message_index (row_id, is_deleted) WHERE row_id != '';
+
+  CREATE TABLE notification_index (
+    id TEXT PRIMARY KEY,
+    workspace_id TEXT NOT NULL,
+    ref_id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    is_read INTEGER NOT NULL
+  );
+  CREATE INDEX notification_index_by_time ON notification_index (created_at);
+  CREATE INDEX notification_index_unread ON notification_index (workspace_id) WHERE is_read = 0;
+  `,
 ];

@@ -1,4 +1,6 @@
-import { applyRecordUpdate } from '@fieldstone/domain';
+import { applyRecordUpdate, applyValueItem } from '@fieldstone/domain';
+
+import { applyMessageItem } from './applyMessageItem.js';
 
 // The server assigns the real time of a deletion; until then any timestamp marks the record.
 const pendingDeletionTime = new Date(0).toISOString();
@@ -21,12 +23,15 @@ export function projectRecord(serverRecord, entries, userId) {
 }
 
 function applyItem(record, item, entry, userId) {
+  if (entry.recordType === 'message') return applyMessageItem(record, item, entry, userId);
   const action = item.type.split('.')[1];
   if (action === 'create') return record ?? createRecord(item, entry, userId);
   if (!record) return null;
 
   switch (action) {
     case 'set':
+    case 'add':
+    case 'remove':
       return setValue(record, item, { userId, isPending: !entry.isAcknowledged });
     case 'update':
       return applyRecordUpdate(record, item.data);
@@ -34,6 +39,8 @@ function applyItem(record, item, entry, userId) {
       return { ...record, deletedAt: record.deletedAt ?? pendingDeletionTime };
     case 'restore':
       return { ...record, deletedAt: null };
+    case 'read':
+      return { ...record, read: true };
     default:
       throw new Error(`item.type must name a known action, got ${item.type}`);
   }
@@ -46,7 +53,9 @@ function createRecord({ data }, { recordType, recordId }, userId) {
   return record;
 }
 
-function setValue(row, { fieldId, data, updatedAt }, { userId, isPending }) {
+function setValue(row, item, { userId, isPending }) {
+  const { fieldId, updatedAt } = item;
+  const data = applyValueItem(row.values[fieldId]?.data, item);
   const value = { data, updatedAt, updatedBy: userId, isPending };
   return { ...row, updatedAt, updatedBy: userId, values: { ...row.values, [fieldId]: value } };
 }

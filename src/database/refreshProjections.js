@@ -1,11 +1,21 @@
 import { areValuesEqual, requiresConversion } from '@fieldstone/domain';
 
 import { groupBy } from './collections.js';
+import { indexMessages } from './messageIndex.js';
+import { indexNotifications } from './notificationIndex.js';
 import { listOutboxRowIds } from './outbox.js';
 import { indexRows, listIndexedRowIds } from './rowIndex.js';
 import { getProjectedRecords } from './rows.js';
 import { getServerRecords } from './serverRecords.js';
 import { deleteStructureRecord, getStructureTexts, storeStructureRecord } from './structure.js';
+
+// Attachments and read markers have no table of their own: queries project them.
+const chatRefreshers = {
+  message: indexMessages,
+  notification: indexNotifications,
+  attachment: (transaction, workspaceId) => transaction.reportChange('attachments', workspaceId),
+  readMarker: (transaction, workspaceId) => transaction.reportChange('readMarkers', workspaceId),
+};
 
 /**
  * Recomputes what the user sees of some records. Every change to `server_records` or `outbox` ends
@@ -19,6 +29,10 @@ export async function refreshProjections(transaction, workspaceId, targets) {
     const ids = [...new Set(typeTargets.map((target) => target.recordId))];
     if (type === 'row') {
       rowIdLists.push(ids);
+      continue;
+    }
+    if (type in chatRefreshers) {
+      await chatRefreshers[type](transaction, workspaceId, ids);
       continue;
     }
     const changes = await refreshStructure(transaction, { workspaceId, type, ids });

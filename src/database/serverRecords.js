@@ -9,7 +9,11 @@ export async function getServerRecords(reader, type, ids) {
   return indexById(storedRecords.map(({ data }) => JSON.parse(data)));
 }
 
-/** A stale record that changes keeps its old state in `previous_data` for `listReplacedRecords`. */
+/**
+ * A stale record that changes keeps its old state in `previous_data` for `listReplacedRecords`.
+ * Records with a `revision` also arrive by socket, in any order, so a lower revision is ignored.
+ * A stale record yields to any revision, because a restored server counts from an earlier one.
+ */
 export async function storeServerRecords(transaction, { workspaceId, type, records }) {
   if (records.length === 0) return;
   await transaction.run(
@@ -18,7 +22,8 @@ export async function storeServerRecords(transaction, { workspaceId, type, recor
      ON CONFLICT (id, type) DO UPDATE SET
        previous_data = coalesce(previous_data, iif(is_stale AND data != excluded.data, data, NULL)),
        data = excluded.data,
-       is_stale = 0`,
+       is_stale = 0
+     WHERE is_stale OR coalesce(excluded.data ->> 'revision' >= data ->> 'revision', true)`,
     [type, workspaceId, JSON.stringify(records)],
   );
 }

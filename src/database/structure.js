@@ -1,8 +1,8 @@
 import { indexById } from './collections.js';
 
 /**
- * Structure is every record except rows: the workspace, its members, tables and fields, as the user
- * sees them. Deleted records stay, with `deletedAt`. Each has `workspaceId`, and `key`, a short
+ * Structure is the workspace, its members, tables and fields, as the user sees them.
+ * Deleted records stay, with `deletedAt`. Each has `workspaceId`, and `key`, a short
  * number that stands for its id in `row_index`.
  */
 

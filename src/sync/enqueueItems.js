@@ -6,7 +6,6 @@ export async function enqueueItems(transaction, workspaceId, items) {
   if (items.length === 0) return;
   const targets = await appendToOutbox(transaction, workspaceId, items);
   await refreshProjections(transaction, workspaceId, targets);
-  transaction.reportChange('enqueued', workspaceId);
 }
 
 /**

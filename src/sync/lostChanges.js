@@ -3,6 +3,7 @@ import { areValuesEqual, recordTypes } from '@fieldstone/domain';
 import { groupBy } from '../database/collections.js';
 import { addFailedEntries } from '../database/failedEntries.js';
 import { listEntries } from '../database/outbox.js';
+import { queues } from '../database/queues.js';
 import { projectRecord } from '../database/projectRecord.js';
 import {
   deleteReplacedRecords,
@@ -10,6 +11,10 @@ import {
   listReplacedRecords,
 } from '../database/serverRecords.js';
 import { createFailureGroups } from './failureGroups.js';
+import { listLostMessageItems } from './messages/lostMessages.js';
+
+// Each type comes after the types that it depends on.
+const recoverableTypes = ['workspace', 'table', 'field', 'attachment', 'row', 'message'];
 
 const lostInRestore = {
   code: 'lost_in_restore',
@@ -20,13 +25,16 @@ const lostInRestore = {
  * Ends a repeated download. The user's own changes that the device had and the server no longer has
  * go to the failed list, and records that the download did not contain are deleted.
  *
+ * @param {object[]} options.coveredMessageEntries The acknowledged entries of the message queue
+ *   that the download must contain.
  * @returns {Promise<{ recordType: string, recordId: string }[]>} The records to project again.
  */
-export async function finishRepeatedDownload(transaction, workspaceId, { isEpochChanged }) {
+export async function finishRepeatedDownload(transaction, workspaceId, options) {
+  const { isEpochChanged, coveredMessageEntries } = options;
   const replacedRecords = await listReplacedRecords(transaction, workspaceId);
   // A cursor that expires under the same epoch and access was ahead of a restored database.
   if (isEpochChanged || !replacedRecords.some(isAccessChange)) {
-    await addLostChanges(transaction, workspaceId, replacedRecords);
+    await addLostChanges(transaction, workspaceId, { replacedRecords, coveredMessageEntries });
   }
   await deleteReplacedRecords(transaction, workspaceId);
   return replacedRecords.map(({ type, previous }) => ({ recordType: type, recordId: previous.id }));
@@ -37,20 +45,29 @@ function isAccessChange({ type, previous, current }) {
   return previous.role !== current.role || previous.membershipId !== current.membershipId;
 }
 
-async function addLostChanges(transaction, workspaceId, replacedRecords) {
-  const acknowledgedEntries = await listEntries(transaction, workspaceId, { isAcknowledged: true });
+async function addLostChanges(
+  transaction,
+  workspaceId,
+  { replacedRecords, coveredMessageEntries },
+) {
+  const entries = await listEntries(transaction, workspaceId, { isAcknowledged: true });
+  const acknowledgedEntries = [
+    ...entries.filter((entry) => entry.queue === queues.tables),
+    ...coveredMessageEntries,
+  ];
 
   const failureGroups = createFailureGroups(workspaceId);
-  for (const type of Object.keys(recordTypes)) {
+  for (const type of recoverableTypes) {
     const comparisons = await listComparisons(transaction, type, {
       replacedRecords: replacedRecords.filter((record) => record.type === type),
       entries: acknowledgedEntries.filter((entry) => entry.recordType === type),
     });
-    for (const comparison of comparisons) {
-      for (const item of listLostItems(type, comparison, transaction.userId)) {
-        failureGroups.addFailedItem(item, lostInRestore);
-      }
-    }
+    const { userId } = transaction;
+    const lostItems =
+      type === 'message'
+        ? listLostMessageItems(comparisons, userId)
+        : comparisons.flatMap((comparison) => listLostItems(type, comparison, userId));
+    lostItems.forEach((item) => failureGroups.addFailedItem(item, lostInRestore));
   }
 
   await addFailedEntries(transaction, workspaceId, failureGroups.groups);

@@ -1,26 +1,33 @@
 import { indexById } from '../database/collections.js';
 import {
-  deleteAcknowledgedEntries,
   deleteAcknowledgedRowEntries,
+  deleteAcknowledgedTableEntries,
+  deleteEntries,
   listEntryTargets,
+  listMessageEntries,
 } from '../database/outbox.js';
 import { createPullState, getPullState, storePullState } from '../database/pullStates.js';
 import { refreshProjections } from '../database/refreshProjections.js';
 import { indexRows } from '../database/rowIndex.js';
 import { markServerRecordsStale, storeServerRecords } from '../database/serverRecords.js';
 import { finishRepeatedDownload } from './lostChanges.js';
+import { storeChatRecords } from './messages/storeChatRecords.js';
 
 const structureTypesByPageProperty = { members: 'member', tables: 'table', fields: 'field' };
 
 /**
- * Pulls and stores one page. No push of this workspace may run at the same time: a page replaces
- * acknowledged entries, which is right only if it was requested after them.
+ * Pulls and stores one page. A page replaces acknowledged entries, which is right only if it was
+ * requested after them. So the table queue must not be pushed at the same time, and of the message
+ * queue only the entries that were acknowledged before the request count.
  *
  * @returns {Promise<{ hasMore: boolean, needsSyncEpoch: boolean }>} Only the workspace list carries
  *   the sync epoch, which tells a restored server from a role change or a removal.
  */
 export async function pullPage({ database, api }, workspaceId, transfer) {
-  const state = await database.read((reader) => getPullState(reader, workspaceId));
+  const { state, coveredMessageEntries } = await database.read(async (reader) => ({
+    state: await getPullState(reader, workspaceId),
+    coveredMessageEntries: await listMessageEntries(reader, workspaceId, { isAcknowledged: true }),
+  }));
   let page;
   try {
     page = await api.pull({ workspaceId, cursor: state.cursor }, transfer);
@@ -30,7 +37,9 @@ export async function pullPage({ database, api }, workspaceId, transfer) {
     await database.write((transaction) => restartDownload(transaction, { ...state, phase }));
     return { hasMore: true, needsSyncEpoch: true };
   }
-  await database.write((transaction) => storePage(transaction, state, page));
+  await database.write((transaction) =>
+    storePage(transaction, page, { state, coveredMessageEntries }),
+  );
   return { hasMore: page.hasMore, needsSyncEpoch: state.syncEpoch === null };
 }
 
@@ -41,10 +50,11 @@ export async function restartDownload(transaction, { workspaceId, phase, syncEpo
   transaction.reportChange('downloads', workspaceId);
 }
 
-async function storePage(transaction, state, page) {
+async function storePage(transaction, page, { state, coveredMessageEntries }) {
   const { workspaceId } = state;
   const targets = await storeStructure(transaction, workspaceId, page);
   await storeServerRecords(transaction, { workspaceId, type: 'row', records: page.rows });
+  targets.push(await storeChatRecords(transaction, workspaceId, page));
 
   const pulledRows = indexById(page.rows);
   const isEpochChanged = state.phase === 'restore';
@@ -58,10 +68,16 @@ async function storePage(transaction, state, page) {
   }
   if (!page.hasMore) {
     if (isRepeated) {
-      targets.push(await finishRepeatedDownload(transaction, workspaceId, { isEpochChanged }));
+      targets.push(
+        await finishRepeatedDownload(transaction, workspaceId, {
+          isEpochChanged,
+          coveredMessageEntries,
+        }),
+      );
     }
     targets.push(await listEntryTargets(transaction, workspaceId, { isAcknowledged: true }));
-    await deleteAcknowledgedEntries(transaction, workspaceId);
+    await deleteAcknowledgedTableEntries(transaction, workspaceId);
+    await deleteEntries(transaction, coveredMessageEntries);
   }
 
   const otherTargets = targets

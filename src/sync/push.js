@@ -3,19 +3,23 @@ import { createInvalidItemFailure, getItemTarget } from '@fieldstone/domain';
 import { acknowledgeBatch, claimBatch, halveBatch } from '../database/batches.js';
 import { addFailedEntries } from '../database/failedEntries.js';
 import { listEntries, replaceEntryItems } from '../database/outbox.js';
+import { queues, queueTopics } from '../database/queues.js';
 import { refreshProjections } from '../database/refreshProjections.js';
 import { createFailureGroups } from './failureGroups.js';
 
 const tooLarge = createInvalidItemFailure('This change is too large to send');
 const unreadable = createInvalidItemFailure('The server couldn’t read this change');
 
-/** Sends a workspace's oldest batch and stores the results. A rejection keeps the batch as it is. */
-export async function pushBatch({ database, api, createId }, workspaceId, transfer) {
-  const batch = await database.write((transaction) =>
-    claimBatch(transaction, workspaceId, createId),
+/** Sends the oldest batch of a workspace's table queue. */
+export async function pushTableBatch(session, workspaceId, transfer) {
+  const batch = await session.database.write((transaction) =>
+    claimBatch(transaction, { workspaceId, queue: queues.tables }, session.createId),
   );
-  if (!batch) return;
+  if (batch) await pushBatch(session, batch, transfer);
+}
 
+/** Sends a batch and stores the results. A rejection keeps the batch as it is. */
+export async function pushBatch({ database, api, createId }, batch, transfer) {
   const itemCount = batch.entries.reduce((sum, entry) => sum + entry.itemCount, 0);
   let results;
   try {
@@ -45,20 +49,21 @@ function getRequestFailure(error) {
   return error.status === 400 && error.isFromApi ? unreadable : null;
 }
 
-async function storeResults(transaction, batch, results) {
-  const { workspaceId } = batch;
-  await acknowledgeBatch(transaction, batch);
-  transaction.reportChange('outbox', workspaceId);
+/** Acknowledges the entries of `batch`, and moves the items that failed to the failed list. */
+export async function storeResults(transaction, batch, results) {
+  const { workspaceId, queue } = batch;
+  if (!(await acknowledgeBatch(transaction, batch))) return;
+  transaction.reportChange(queueTopics[queue].changed, workspaceId);
   if (results.some((result) => result.status !== 'ok')) {
     await moveFailedItems(transaction, batch, results);
   }
 
-  // Row marks are read from the outbox; structure stores its `isPending` in the projection.
-  const structureTargets = batch.entries.filter((entry) => entry.recordType !== 'row');
-  await refreshProjections(transaction, workspaceId, structureTargets);
+  // Row marks are read from the outbox; any other record shows its state in its projection.
+  const targets = batch.entries.filter((entry) => entry.recordType !== 'row');
+  await refreshProjections(transaction, workspaceId, targets);
 }
 
-async function moveFailedItems(transaction, { workspaceId, entries }, results) {
+async function moveFailedItems(transaction, { workspaceId, queue, entries }, results) {
   const failureGroups = createFailureGroups(workspaceId);
   const remainders = [];
   const keepItems = ({ sequence, items }, shouldKeep) => {
@@ -76,6 +81,8 @@ async function moveFailedItems(transaction, { workspaceId, entries }, results) {
   }
   if (failureGroups.hasFailedCreate()) {
     for (const entry of await listEntries(transaction, workspaceId, { isAcknowledged: false })) {
+      // The other queue may be sending its batch right now, and gets its own results.
+      if (entry.queue !== queue && entry.batchId) continue;
       keepItems(entry, (item) => !failureGroups.addDependentItem(item));
     }
   }

@@ -1,10 +1,12 @@
 import { syncRequested } from '../store/syncSlice.js';
 import { createSyncRunner } from './createSyncRunner.js';
+import { startMessageSync } from './messages/startMessageSync.js';
 import { runSyncLoop } from './syncSaga.js';
 
 /** All in milliseconds. */
 export const defaultSyncTiming = Object.freeze({
   requestTimeout: 15_000,
+  acknowledgementTimeout: 4_000,
   firstRetryDelay: 1_000,
   maximumRetryDelay: 15_000,
   pollInterval: 30_000,
@@ -16,6 +18,7 @@ export function startSync({ session, adapters, runSaga, timing }) {
   const { socket, database, dispatch } = session;
   const runner = createSyncRunner(session, timing);
   const task = runSaga(runSyncLoop, { runner, socket, clock: adapters.clock, timing });
+  const messageSync = startMessageSync({ session, runSaga, timing });
   const requestFullSync = () => dispatch(syncRequested({ refreshList: true }));
 
   socket.on('connect', requestFullSync);
@@ -31,6 +34,7 @@ export function startSync({ session, adapters, runSaga, timing }) {
       wasConnected = isConnected;
       // A request that started on the previous network would only end with its timeout.
       runner.abortRequest();
+      messageSync.abortRequest();
       requestFullSync();
     }),
     adapters.appState.subscribe((isActive) => isActive && requestFullSync()),
@@ -44,6 +48,6 @@ export function startSync({ session, adapters, runSaga, timing }) {
     task.cancel();
     socket.removeAllListeners();
     socket.disconnect();
-    await runner.stop();
+    await Promise.all([runner.stop(), messageSync.stop()]);
   };
 }

@@ -3,7 +3,16 @@ import { actionChannel, call, delay, flush, put, race, take, takeEvery } from 'r
 
 import { ApiError } from '../api/ApiError.js';
 import { lastSyncRecorded } from '../store/accountSlice.js';
-import { syncFailed, syncRequested, syncStarted, syncSucceeded } from '../store/syncSlice.js';
+import {
+  messageSendEnded,
+  messageSendRequested,
+  messageSendStarted,
+  syncFailed,
+  syncRequested,
+  syncStarted,
+  syncSucceeded,
+} from '../store/syncSlice.js';
+import { getRetryDelay } from './retryDelay.js';
 
 const storageErrorMessage =
   'Fieldstone couldn’t update its storage on this device. Check that there is free space.';
@@ -31,10 +40,7 @@ function* runSync(runner, clock) {
   try {
     yield call(runner.runUntilIdle);
   } catch (error) {
-    const isApiError = error instanceof ApiError;
-    if (!isApiError) console.error('Sync step failed', error);
-    const message = isApiError ? error.message : storageErrorMessage;
-    yield put(syncFailed({ isOffline: isApiError && error.isOffline, message }));
+    yield put(syncFailed(reportError(error)));
     return error;
   }
   yield put(syncSucceeded());
@@ -42,14 +48,47 @@ function* runSync(runner, clock) {
   return null;
 }
 
+/** Sends the message queue until it is cancelled or the server refuses the session. */
+export function* runMessageLoop({ runner, timing }) {
+  const wakeUps = yield actionChannel(wakesMessageLoop, buffers.sliding(1));
+
+  let failureCount = 0;
+  while (true) {
+    yield flush(wakeUps);
+    yield put(messageSendStarted());
+    try {
+      yield call(runner.runUntilIdle);
+    } catch (error) {
+      yield put(messageSendEnded(reportError(error)));
+      if (error.isSessionRefused) return;
+      failureCount += 1;
+      yield call(waitBeforeRetry, { error, failureCount, wakeUps, timing });
+      continue;
+    }
+    yield put(messageSendEnded(null));
+    failureCount = 0;
+    yield take(wakeUps);
+  }
+}
+
+function wakesMessageLoop(action) {
+  if (syncRequested.match(action)) return Boolean(action.payload.refreshList);
+  return messageSendRequested.match(action);
+}
+
+/** Logs an error that is not the network's, and returns what the user is told. */
+function reportError(error) {
+  if (error instanceof ApiError) return { isOffline: error.isOffline, message: error.message };
+  console.error('Sync step failed', error);
+  return { isOffline: false, message: storageErrorMessage };
+}
+
 function* waitBeforeRetry({ error, failureCount, wakeUps, timing }) {
   if (error.retryAfterSeconds) {
     yield delay(Math.min(error.retryAfterSeconds * 1000, timing.maximumRetryDelay));
     return;
   }
-  const backoff = timing.firstRetryDelay * 2 ** (failureCount - 1);
-  const jitterFactor = 0.5 + Math.random() / 2;
-  yield race([take(wakeUps), delay(Math.min(backoff, timing.maximumRetryDelay) * jitterFactor)]);
+  yield race([take(wakeUps), delay(getRetryDelay(failureCount, timing))]);
 }
 
 /** Socket.IO delivers at most once, so an idle device still compares its cursors now and then. */

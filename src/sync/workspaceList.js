@@ -1,6 +1,6 @@
 import { deleteWorkspaceData } from '../database/erase.js';
 import { addFailedEntries } from '../database/failedEntries.js';
-import { countEntriesByWorkspace, listEntries } from '../database/outbox.js';
+import { countEntriesByWorkspace, listEntries, listMessageEntries } from '../database/outbox.js';
 import { createPullState, getPullStates, storePullState } from '../database/pullStates.js';
 import { refreshProjections } from '../database/refreshProjections.js';
 import {
@@ -20,8 +20,8 @@ export const accessEnded = {
 };
 
 /**
- * Adds the workspaces that the server lists and erases those that it no longer lists. No push may
- * run at the same time, or a workspace created meanwhile would look removed.
+ * Adds the workspaces that the server lists and erases those that it no longer lists. No push of the
+ * table queue may run at the same time, or a workspace created meanwhile would look removed.
  *
  * @returns {Promise<string[]>} The ids of the workspaces that have changes to pull.
  */
@@ -80,7 +80,13 @@ async function eraseWorkspace(transaction, workspaceId, { wasRestored }) {
   if (wasRestored && workspace?.createdBy === transaction.userId && !workspace.deletedAt) {
     // The backup predates the workspace, so its creator holds the only copy.
     await markServerRecordsStale(transaction, workspaceId);
-    await finishRepeatedDownload(transaction, workspaceId, { isEpochChanged: true });
+    const coveredMessageEntries = await listMessageEntries(transaction, workspaceId, {
+      isAcknowledged: true,
+    });
+    await finishRepeatedDownload(transaction, workspaceId, {
+      isEpochChanged: true,
+      coveredMessageEntries,
+    });
   }
 
   const failureGroups = createFailureGroups(workspaceId);

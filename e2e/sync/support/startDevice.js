@@ -5,6 +5,7 @@ import path from 'node:path';
 import { createRuntime } from '../../../src/data/runtime/createRuntime.js';
 import { listFailedChanges } from '../../../src/data/sync/failedChangeQueries.js';
 import { countUnsentWork } from '../../../src/data/sync/syncQueries.js';
+import { selectConnectionState, selectIsSyncRunning } from '../../../src/store/syncSlice.js';
 import { receiveCode } from '../../support/inbox.js';
 import { startProxy } from '../../support/startProxy.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -42,8 +43,8 @@ export async function startDevice(server, { platform, timing } = {}) {
     isOnline: () => isOnline,
 
     isIdle() {
-      const { isSyncing, connection } = device.getState().sync;
-      return !isSyncing && connection === 'online';
+      const state = device.getState();
+      return !selectIsSyncRunning(state) && selectConnectionState(state).connection === 'online';
     },
 
     async signIn({ email }) {

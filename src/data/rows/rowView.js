@@ -1,6 +1,7 @@
 import { convertValue, isEmptyValue } from '@fieldstone/domain';
 
 import { getFailedValuesByRowId } from '../../database/failedEntries.js';
+import { countComments } from '../../database/messageIndex.js';
 import { getRows } from '../../database/rows.js';
 
 /**
@@ -18,10 +19,11 @@ import { getRows } from '../../database/rows.js';
  * @property {Record<string, unknown>} values By field id, for every field; null when not set.
  * @property {string[]} pendingFieldIds
  * @property {string[]} failedFieldIds
+ * @property {number} commentCount
  */
 
 /** @returns {RowView} */
-export function toRowView(row, fields, failedValues = []) {
+export function toRowView(row, fields, { failedValues = [], commentCount = 0 } = {}) {
   const { id, tableId, createdAt, createdBy, updatedAt, updatedBy } = row;
   return {
     id,
@@ -38,6 +40,7 @@ export function toRowView(row, fields, failedValues = []) {
     ),
     pendingFieldIds: Object.keys(row.values).filter((fieldId) => row.values[fieldId].isPending),
     failedFieldIds: failedValues.map((failedValue) => failedValue.fieldId),
+    commentCount,
   };
 }
 
@@ -45,7 +48,13 @@ export function toRowView(row, fields, failedValues = []) {
 export async function getRowViews(reader, rowIds, fields) {
   const rows = await getRows(reader, rowIds);
   const failedValuesByRowId = await getFailedValuesByRowId(reader, rowIds);
-  return [...rows.values()].map((row) => toRowView(row, fields, failedValuesByRowId.get(row.id)));
+  const commentCounts = await countComments(reader, rowIds);
+  return [...rows.values()].map((row) =>
+    toRowView(row, fields, {
+      failedValues: failedValuesByRowId.get(row.id),
+      commentCount: commentCounts.get(row.id),
+    }),
+  );
 }
 
 /** Returns the field that names a row: the table's first text field, or undefined. */

@@ -7,7 +7,7 @@ import { getRowViews } from './rowView.js';
 export function useRow(workspaceId, rowId) {
   return useLiveQuery({
     key: ['row', rowId],
-    topics: ['rows', 'structure', 'outbox', 'failures'],
+    topics: ['rows', 'structure', 'outbox', 'failures', 'comments'],
     workspaceId,
     enabled: Boolean(rowId),
     async read(reader) {

@@ -1,6 +1,7 @@
 import { areValuesEqual } from '@fieldstone/domain';
 import { useCallback, useMemo, useState } from 'react';
 
+import { shareUnchangedElements } from '../runtime/shareUnchangedElements.js';
 import { getRowWindow } from './rowQueries.js';
 import { useRowQuery } from './useRowQuery.js';
 import { getWindowRange } from './windowRange.js';
@@ -9,6 +10,7 @@ const initialRange = getWindowRange(0, 0);
 
 // With a selector, TanStack Query also shares structure between the results of different keys.
 const selectWindow = (rowWindow) => rowWindow;
+const shareUnchangedRows = shareUnchangedElements('rows');
 
 /**
  * Holds only the rows around the visible range, so memory does not grow with the table.
@@ -25,7 +27,7 @@ export function useRowWindow(query) {
   const { data, isPending, error, refetch } = useRowQuery(query, {
     scope: ['rowWindow'],
     range,
-    topics: ['rows', 'structure', 'outbox', 'failures'],
+    topics: ['rows', 'structure', 'outbox', 'failures', 'comments'],
     read: (reader, fullQuery) => getRowWindow(reader, fullQuery, range),
     select: selectWindow,
     structuralSharing: shareUnchangedRows,
@@ -44,16 +46,4 @@ export function useRowWindow(query) {
     const { rowCount = 0, isFuzzy = false } = data ?? {};
     return { rowCount, isFuzzy, isPending, error, refetch, getRow, setVisibleRange };
   }, [data, isPending, error, refetch, getRow, setVisibleRange]);
-}
-
-// The default sharing compares by index, which renews every row after an insertion.
-function shareUnchangedRows(previousWindow, nextWindow) {
-  if (!previousWindow || !nextWindow) return nextWindow;
-  const previousRowsById = new Map(previousWindow.rows.map((row) => [row.id, row]));
-  const rows = nextWindow.rows.map((row) => {
-    const previousRow = previousRowsById.get(row.id);
-    return areValuesEqual(previousRow, row) ? previousRow : row;
-  });
-  const sharedWindow = { ...nextWindow, rows };
-  return areValuesEqual(previousWindow, sharedWindow) ? previousWindow : sharedWindow;
 }

@@ -10,7 +10,9 @@ import {
 } from '../../store/accountSlice.js';
 import { createAppStore } from '../../store/createAppStore.js';
 import { eraseSyncedData } from '../../sync/eraseSyncedData.js';
+import { eraseAllFiles, eraseSyncedFiles } from '../../sync/files/fileStorage.js';
 import { defaultSyncTiming } from '../../sync/startSync.js';
+import { syncOnce } from '../../sync/syncOnce.js';
 import { countUnsentWork } from '../sync/syncQueries.js';
 import { createDeviceAccounts } from './deviceAccounts.js';
 import { openSession } from './openSession.js';
@@ -57,6 +59,7 @@ export async function createRuntime(adapters, timingOverrides) {
     await disconnect();
     // Erasing comes first: after a crash here the user is still signed in and downloads again.
     await eraseSyncedData(database);
+    await eraseSyncedFiles(session);
 
     setSession(null);
     store.dispatch(signedOut(message));
@@ -65,6 +68,7 @@ export async function createRuntime(adapters, timingOverrides) {
     // Counted last, because a screen that closes with the session may still save its draft.
     const [{ totalCount }] = await Promise.all([database.read(countUnsentWork), database.close()]);
     if (discardUnsent || totalCount === 0) {
+      await eraseAllFiles({ adapters, storageId });
       await adapters.sqlite.deleteDatabase(accounts.getDatabaseName(storageId));
     }
   }
@@ -139,6 +143,9 @@ export async function createRuntime(adapters, timingOverrides) {
         api.signOut().catch(() => {});
       });
     },
+
+    /** Drains every queue and pulls. Resolves to false when that failed, and to true when signed out. */
+    syncOnce: async () => !session || syncOnce(session, store),
 
     stop() {
       return enqueueTransition(async () => {

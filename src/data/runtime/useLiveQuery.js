@@ -6,7 +6,8 @@ import { useSession } from './RuntimeContext.js';
  * @typedef {object} LiveQuery
  * @property {unknown[]} key Identifies the result: a name and every parameter of `read`.
  * @property {string[]} topics The changes that make it read again: `structure`, `rows`, `outbox`,
- *   `failures`, `drafts` or `downloads`.
+ *   `failures`, `drafts`, `downloads`, `messages`, `comments`, `readMarkers`, `notifications`,
+ *   `attachments` or `messageOutbox`.
  * @property {string} [workspaceId] Ignores changes in other workspaces.
  * @property {(reader: import('../../database/openDatabase.js').Reader) => Promise<unknown>} read
  *   Must not resolve to undefined.

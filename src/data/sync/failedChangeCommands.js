@@ -1,6 +1,7 @@
 import { convertValue, findChoice, getChoiceLabelKey, getItemTarget } from '@fieldstone/domain';
 
 import { deleteFailedEntry, getFailedEntry } from '../../database/failedEntries.js';
+import { getMessages } from '../../database/messageIndex.js';
 import { getRows } from '../../database/rows.js';
 import { getStructureRecords } from '../../database/structure.js';
 import { enqueueItems, getSaveTimestamp } from '../../sync/enqueueItems.js';
@@ -47,6 +48,7 @@ export async function renewItems(session, reader, { workspaceId, items }) {
   const rows = await getRows(reader, [...rowIds]);
   const serverTime = session.getServerTime();
   const lastSavesByRowId = new Map();
+  const replyTargetIds = await getReplyTargetIds(reader, items);
 
   /** Values that were one save stay one save, and later saves stay later. */
   function renewTimestamp({ rowId, updatedAt }) {
@@ -72,9 +74,22 @@ export async function renewItems(session, reader, { workspaceId, items }) {
         const data = (field && convertValue(field, item.data)) ?? item.data;
         return { ...item, data, updatedAt: renewTimestamp(item) };
       }
+      if (item.type === 'message.create') {
+        const replyToId = replyTargetIds.has(item.data.replyToId) ? item.data.replyToId : null;
+        const queuedAt = new Date(serverTime).toISOString();
+        return { ...item, data: { ...item.data, replyToId }, queuedAt };
+      }
       const field = item.type === 'field.update' && item.data.options && records.get(item.id);
       return field ? { ...item, data: rebaseFieldUpdate(session, field, item.data) } : item;
     });
+}
+
+/** Returns the messages that `items` can reply to. Another one was discarded, or lost in a restore. */
+async function getReplyTargetIds(reader, items) {
+  const messageItems = items.filter((item) => item.type === 'message.create');
+  const quotedIds = messageItems.map((item) => item.data.replyToId).filter(Boolean);
+  const quotedMessages = await getMessages(reader, quotedIds);
+  return new Set([...quotedMessages.keys(), ...messageItems.map((item) => item.id)]);
 }
 
 /** Applies the user's definition over another owner's, keeping the choices that the other added. */

@@ -1,9 +1,19 @@
-import { canApplyItem, convertValue, fieldTypes } from '@fieldstone/domain';
+import {
+  applyValueItem,
+  canApplyItem,
+  convertValue,
+  failures,
+  fieldTypes,
+  isValueItem,
+} from '@fieldstone/domain';
 
-import { listFailedEntries } from '../../database/failedEntries.js';
+import { groupBy } from '../../database/collections.js';
+import { getMainItem, listFailedEntries } from '../../database/failedEntries.js';
+import { getMessages } from '../../database/messageIndex.js';
 import { getRows } from '../../database/rows.js';
 import { getStructureRecords } from '../../database/structure.js';
-import { getMemberName } from '../members/memberQueries.js';
+import { projectFailedMessages } from '../chat/messageQueries.js';
+import { findMemberName, formatMessageText } from '../chat/messageText.js';
 import { getRowTitle, toRowView } from '../rows/rowView.js';
 
 /**
@@ -12,7 +22,7 @@ import { getRowTitle, toRowView } from '../rows/rowView.js';
  * @typedef {object} FailedChange
  * @property {number} id
  * @property {string} workspaceId
- * @property {string} itemType The type of its first item, such as `value.set` or `row.create`.
+ * @property {string} itemType The type of its main item, such as `value.set` or `row.create`.
  * @property {object | undefined} itemData That item's `data`.
  * @property {string} recordType
  * @property {string} recordId
@@ -21,8 +31,10 @@ import { getRowTitle, toRowView } from '../rows/rowView.js';
  * @property {string} reason
  * @property {string | null} workspaceName
  * @property {string | null} tableName Of the row or field.
- * @property {string | null} recordName The row's title, or the name of the other record.
+ * @property {string | null} recordName The title of the row or of a comment's row, or the name of the other record.
  * @property {FailedValue[]} values The user's values, for a value or a created row.
+ * @property {{ id: string, rowId: string | null, text: string, attachmentCount: number }[]} messages
+ *   The messages and comments that the change creates, or the one that it edits, deletes or reacts to.
  * @property {{ rowCount: number, fieldCount: number, tableCount: number, valueCount: number }} contents
  * @property {boolean} isWorkspaceAvailable
  * @property {boolean} isRecordAvailable Whether the record can be opened.
@@ -33,7 +45,8 @@ import { getRowTitle, toRowView } from '../rows/rowView.js';
  * @property {object | null} field A definition that `data` is a value of; null when none is known.
  * @property {unknown} data
  * @property {{ field: object, data: unknown, updatedAt?: string, authorName: string | null } | null} current
- *   What the row holds now; null when the row or field is gone.
+ *   What the row holds now; null when the row or field is gone, and after a conflict until the
+ *   winning value has been pulled.
  */
 
 /**
@@ -46,23 +59,48 @@ export async function listFailedChanges(reader, filter) {
 }
 
 export async function describeFailedEntries(reader, entries) {
-  const rowIds = entries.filter((entry) => entry.recordType === 'row').map((row) => row.recordId);
-  const rows = await getRows(reader, rowIds);
+  const messageIds = entries
+    .filter((entry) => entry.recordType === 'message')
+    .map((entry) => entry.recordId);
+  const storedMessages = await getMessages(reader, messageIds);
+  const getRowId = ({ recordType, recordId, items }) =>
+    recordType === 'row'
+      ? recordId
+      : (storedMessages.get(recordId) ?? getMainItem(items).data)?.rowId;
+  const rows = await getRows(reader, entries.map(getRowId).filter(Boolean));
   const recordsByWorkspaceId = new Map();
   for (const workspaceId of new Set(entries.map((entry) => entry.workspaceId))) {
     recordsByWorkspaceId.set(workspaceId, await getStructureRecords(reader, workspaceId));
   }
-  return entries.map((entry) =>
-    describeEntry(entry, recordsByWorkspaceId.get(entry.workspaceId), rows.get(entry.recordId)),
-  );
+  return entries.map((entry) => {
+    const records = recordsByWorkspaceId.get(entry.workspaceId);
+    return {
+      ...describeEntry(entry, records, rows.get(getRowId(entry))),
+      messages: listMessages(entry, records, storedMessages.get(entry.recordId)),
+    };
+  });
+}
+
+function listMessages({ recordType, recordId, items }, records, storedMessage) {
+  const { type, data } = getMainItem(items);
+  const isChange = recordType === 'message' && type !== 'message.create';
+  const messages = isChange
+    ? [{ id: recordId, rowId: null, body: '', attachmentIds: [], ...storedMessage, ...data }]
+    : projectFailedMessages(items);
+  return messages.map(({ id, rowId, body, attachmentIds }) => ({
+    id,
+    rowId,
+    text: formatMessageText(body, [...records.values()]),
+    attachmentCount: attachmentIds.length,
+  }));
 }
 
 function describeEntry(entry, records, row) {
   const { id, workspaceId, recordType, recordId, fieldId, code, reason, items, labels } = entry;
-  const [firstItem] = items;
-  const createdData = firstItem.type.endsWith('.create') ? firstItem.data : null;
+  const mainItem = getMainItem(items);
+  const createdData = mainItem.type.endsWith('.create') ? mainItem.data : null;
   const workspace = records.get(workspaceId);
-  const record = recordType === 'row' ? row : records.get(recordId);
+  const record = row ?? records.get(recordId);
   const table = records.get((record ?? createdData)?.tableId);
   const values = recordType === 'row' ? listValues(entry, records, row) : [];
   const restoreItems = listRestoreItems({ entry, table, record, field: records.get(fieldId) });
@@ -70,8 +108,8 @@ function describeEntry(entry, records, row) {
   return {
     id,
     workspaceId,
-    itemType: firstItem.type,
-    itemData: firstItem.data,
+    itemType: mainItem.type,
+    itemData: mainItem.data,
     recordType,
     recordId,
     fieldId,
@@ -80,7 +118,7 @@ function describeEntry(entry, records, row) {
     workspaceName: workspace?.name ?? labels.workspaceName ?? null,
     tableName: table?.name ?? labels.tableName ?? null,
     recordName:
-      recordType === 'row'
+      recordType === 'row' || row
         ? findRowTitle({ row, records, ownValues: createdData ? values : [] })
         : (record?.name ?? createdData?.name ?? labels.recordName ?? null),
     values,
@@ -92,14 +130,19 @@ function describeEntry(entry, records, row) {
   };
 }
 
-function listValues({ items, labels }, records, row) {
-  const valueItems = items.filter((item) => item.type === 'value.set');
-  const latestItems = new Map(valueItems.map((item) => [item.fieldId, item]));
+function listValues({ code, items, labels }, records, row) {
+  const itemsByFieldId = groupBy(items.filter(isValueItem), (item) => item.fieldId);
 
-  return [...latestItems.values()].map(({ fieldId, data }) => {
+  return [...itemsByFieldId].map(([fieldId, fieldItems]) => {
+    const data = fieldItems.reduce(applyValueItem, row?.values[fieldId]?.data);
     const currentField = records.get(fieldId);
     const candidates = [currentField, labels.fields.find((field) => field.id === fieldId)];
-    const isCurrent = row && !row.deletedAt && currentField && !currentField.deletedAt;
+    // The value that won a conflict is later than the refused one.
+    const isOutdated =
+      code === failures.conflict.code &&
+      !(row?.values[fieldId]?.updatedAt > fieldItems.at(-1).updatedAt);
+    const isCurrent =
+      row && !row.deletedAt && currentField && !currentField.deletedAt && !isOutdated;
     return {
       ...findReadableValue(candidates.filter(Boolean), data),
       current: isCurrent ? describeCurrentValue(currentField, row.values[fieldId], records) : null,
@@ -123,12 +166,11 @@ function findReadableValue(fields, data) {
 }
 
 function describeCurrentValue(field, value, records) {
-  const author = value && [...records.values()].find(({ userId }) => userId === value.updatedBy);
   return {
     field,
     data: convertValue(field, value?.data),
     updatedAt: value?.updatedAt,
-    authorName: author ? getMemberName(author) : null,
+    authorName: value ? findMemberName([...records.values()], value.updatedBy) : null,
   };
 }
 
@@ -146,15 +188,19 @@ function findRowTitle({ row, records, ownValues }) {
 }
 
 function listRestoreItems({ entry, table, record, field }) {
-  const changesRecord = !/\.(delete|restore)$/.test(entry.items[0].type);
+  const { type } = getMainItem(entry.items);
+  // Of the changes to a comment, only its creation needs the row.
+  const isMessage = entry.recordType === 'message';
+  if (isMessage && type !== 'message.create') return [];
+  const changesRecord = !/\.(delete|restore)$/.test(type);
   const candidates = [
     ['table', table],
     ['field', field],
-    [entry.recordType, changesRecord ? record : null],
+    [isMessage ? 'row' : entry.recordType, changesRecord ? record : null],
   ];
   return candidates
     .filter(([, candidate]) => candidate?.deletedAt)
-    .map(([type, { id }]) => ({ type: `${type}.restore`, id }));
+    .map(([recordType, { id }]) => ({ type: `${recordType}.restore`, id }));
 }
 
 function countContents(items) {
@@ -163,6 +209,6 @@ function countContents(items) {
     tableCount: countItems('table.create'),
     fieldCount: countItems('field.create'),
     rowCount: countItems('row.create'),
-    valueCount: countItems('value.set'),
+    valueCount: items.filter(isValueItem).length,
   };
 }

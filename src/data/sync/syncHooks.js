@@ -1,17 +1,30 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 
+import { selectConnectionState } from '../../store/syncSlice.js';
 import { useSession } from '../runtime/RuntimeContext.js';
 import { useLiveQuery } from '../runtime/useLiveQuery.js';
 import { listFailedChanges } from './failedChangeQueries.js';
 import { countUnsentWork, listDownloads } from './syncQueries.js';
 
-const noUnsentWork = { pendingCount: 0, failedCount: 0, draftCount: 0, totalCount: 0 };
+const noUnsentWork = {
+  pendingCount: 0,
+  messageCount: 0,
+  failedCount: 0,
+  uploadCount: 0,
+  draftCount: 0,
+  totalCount: 0,
+};
+
+/** Whether the server answers, or is still expected to. */
+export function useIsConnected() {
+  return ['connecting', 'online'].includes(useConnection());
+}
 
 /** Returns `connecting`, `online`, `offline`, `failing`, or `expired` until the user signs in. */
 export function useConnection() {
-  return useSelector(({ account, sync }) =>
-    account.isSessionExpired ? 'expired' : sync.connection,
+  return useSelector((state) =>
+    state.account.isSessionExpired ? 'expired' : selectConnectionState(state).connection,
   );
 }
 
@@ -22,7 +35,7 @@ export function useConnection() {
 export function useSyncStatus(workspaceId) {
   const { data: counts = noUnsentWork } = useLiveQuery({
     key: ['unsentWork', workspaceId],
-    topics: ['outbox', 'failures', 'drafts'],
+    topics: ['outbox', 'messageOutbox', 'failures', 'drafts', 'uploads'],
     workspaceId,
     read: (reader) => countUnsentWork(reader, workspaceId),
   });
@@ -30,7 +43,7 @@ export function useSyncStatus(workspaceId) {
     ...counts,
     connection: useConnection(),
     isSyncing: useSelector((state) => state.sync.isSyncing),
-    errorMessage: useSelector((state) => state.sync.errorMessage),
+    errorMessage: useSelector((state) => selectConnectionState(state).errorMessage),
     lastSyncedAt: useSelector((state) => state.account.lastSyncedAt),
   };
 }

@@ -1,18 +1,30 @@
 import { getPullStates } from '../../database/pullStates.js';
+import { isSaveSql } from '../../database/queues.js';
 import { listStructureRecords } from '../../database/structure.js';
+import { isUnsentSql } from '../../database/uploads.js';
 
-/** Counts the work that exists only on this device. `pendingCount` counts saves. */
+/**
+ * Counts the work that exists only on this device. `pendingCount` counts saves, of which
+ * `messageCount` are new messages.
+ */
 export async function countUnsentWork(reader, workspaceId = null) {
   const counts = await reader.getFirst(
     `SELECT
        (SELECT count(*) FROM outbox
-        WHERE is_acknowledged = 0 AND workspace_id = coalesce(?1, workspace_id)) AS pendingCount,
+        WHERE is_acknowledged = 0 AND ${isSaveSql}
+          AND workspace_id = coalesce(?1, workspace_id)) AS pendingCount,
+       (SELECT count(*) FROM outbox
+        WHERE queue = 'messages' AND is_acknowledged = 0 AND items ->> '$[0].type' = 'message.create'
+          AND workspace_id = coalesce(?1, workspace_id)) AS messageCount,
        (SELECT count(*) FROM failed_entries
         WHERE workspace_id = coalesce(?1, workspace_id)) AS failedCount,
+       (SELECT count(*) FROM uploads
+        WHERE ${isUnsentSql} AND workspace_id = coalesce(?1, workspace_id)) AS uploadCount,
        (SELECT count(*) FROM drafts WHERE workspace_id = coalesce(?1, workspace_id)) AS draftCount`,
     [workspaceId],
   );
-  return { ...counts, totalCount: counts.pendingCount + counts.failedCount + counts.draftCount };
+  const { pendingCount, failedCount, uploadCount, draftCount } = counts;
+  return { ...counts, totalCount: pendingCount + failedCount + uploadCount + draftCount };
 }
 
 /**

@@ -4,7 +4,16 @@ import { getWorkspace, listWorkspaceSummaries } from './workspaceQueries.js';
 export function useWorkspaceSummaries() {
   return useLiveQuery({
     key: ['workspaceSummaries'],
-    topics: ['structure', 'rows', 'outbox', 'failures', 'downloads'],
+    topics: [
+      'structure',
+      'rows',
+      'outbox',
+      'failures',
+      'downloads',
+      'messages',
+      'readMarkers',
+      'messageOutbox',
+    ],
     read: listWorkspaceSummaries,
   });
 }

@@ -1,10 +1,11 @@
 import { groupBy } from '../../database/collections.js';
 import { countFailedEntriesByWorkspace } from '../../database/failedEntries.js';
-import { countEntriesByWorkspace } from '../../database/outbox.js';
+import { countPendingSavesByWorkspace } from '../../database/outbox.js';
 import { getPullState, getPullStates } from '../../database/pullStates.js';
 import { getRows } from '../../database/rows.js';
 import { getStructureRecord, listStructureRecords } from '../../database/structure.js';
-import { getMemberName } from '../members/memberQueries.js';
+import { findMemberName, formatMessageText } from '../chat/messageText.js';
+import { getLatestMessages, getUnreadCounts } from '../chat/readStateQueries.js';
 import { getRowTitle, toRowView } from '../rows/rowView.js';
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
@@ -29,15 +30,19 @@ export async function listWorkspaceSummaries(reader) {
   const tables = groupByWorkspace(await listStructureRecords(reader, 'table'));
   const members = groupByWorkspace(await listStructureRecords(reader, 'member'));
   const pullStates = await getPullStates(reader);
-  const pendingCounts = await countEntriesByWorkspace(reader, { isAcknowledged: false });
+  const pendingCounts = await countPendingSavesByWorkspace(reader);
   const failedCounts = await countFailedEntriesByWorkspace(reader);
   const latestRows = await getLatestRows(reader);
+  const workspaceIds = workspaces.map((workspace) => workspace.id);
+  const unreadCounts = await getUnreadCounts(reader, workspaceIds);
+  const latestMessages = await getLatestMessages(reader, workspaceIds);
 
   return workspaces
     .map((workspace) => {
       const { id } = workspace;
       const workspaceMembers = members.get(id) ?? [];
       const latestRow = latestRows.get(id);
+      const latestMessage = latestMessages.get(id);
       const isTableLive = tables.get(id)?.some((table) => table.id === latestRow?.tableId);
       return {
         ...workspace,
@@ -47,6 +52,11 @@ export async function listWorkspaceSummaries(reader) {
         pendingCount: pendingCounts.get(id) ?? 0,
         failedCount: failedCounts.get(id) ?? 0,
         lastActivity: isTableLive ? describeActivity(latestRow, workspaceMembers) : null,
+        unreadCount: unreadCounts.get(id).unreadCount,
+        mentionCount: unreadCounts.get(id).mentionCount,
+        lastMessage: latestMessage
+          ? describeMessage(latestMessage, workspaceMembers, reader.userId)
+          : null,
       };
     })
     .sort((first, second) => nameCollator.compare(first.name, second.name));
@@ -81,11 +91,22 @@ async function getLatestRows(reader) {
   return latestRows;
 }
 
+function describeMessage({ id, authorId, body, attachmentIds, sentAt }, members, userId) {
+  return {
+    id,
+    authorId,
+    authorName: findMemberName(members, authorId),
+    isOwn: authorId === userId,
+    text: formatMessageText(body, members),
+    attachmentCount: attachmentIds.length,
+    sentAt,
+  };
+}
+
 function describeActivity(row, members) {
-  const author = members.find((member) => member.userId === row.updatedBy);
   return {
     userId: row.updatedBy,
-    authorName: author ? getMemberName(author) : null,
+    authorName: findMemberName(members, row.updatedBy),
     rowTitle: row.title,
     isCreation: row.version <= 1 && row.createdBy === row.updatedBy,
     at: row.updatedAt,

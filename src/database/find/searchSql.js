@@ -42,7 +42,7 @@ export function createWordSql(word, fields, { decimalSeparator }) {
 }
 
 // GLOB scans faster than instr. Brackets make its wildcard characters literal.
-function createTextSql(text) {
+export function createTextSql(text) {
   return sql`search_text GLOB ${`*${text.replace(/[*?[]/g, '[$&]')}*`}`;
 }
 

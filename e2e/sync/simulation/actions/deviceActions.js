@@ -1,9 +1,10 @@
+import { selectIsSyncRunning } from '../../../../src/store/syncSlice.js';
 import { waitUntil } from '../../../support/waitUntil.js';
 
 const hourMs = 3_600_000;
 
 function waitForEndOfRun(device) {
-  const hasEnded = () => device.process.isKilled() || !device.getState().sync.isSyncing;
+  const hasEnded = () => device.process.isKilled() || !selectIsSyncRunning(device.getState());
   return waitUntil(hasEnded, { intervalMs: 2 });
 }
 
