@@ -5,6 +5,7 @@ import { createIdGenerator } from '../../src/adapters/createIdGenerator.js';
 import { createSecureStorage } from '../standIns/createSecureStorage.js';
 import { silentHaptics } from '../standIns/silentHaptics.js';
 import { createFileStorage } from './createFileStorage.js';
+import { createNodeFiles } from './createNodeFiles.js';
 import { createNodeSqlite } from './createNodeSqlite.js';
 
 function createEmitter() {
@@ -75,6 +76,7 @@ export function createNodeAdapters({
   isConnected = true,
 }) {
   return {
+    ...createNodeFiles(path.join(directory, 'documents')),
     appState: createAppState(),
     clipboard: createClipboard(),
     clock: createClock(),

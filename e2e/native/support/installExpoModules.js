@@ -1,7 +1,11 @@
 import { randomFillSync } from 'node:crypto';
 
 import appConfig from '../../../app.json';
+import { createBackgroundModules } from './createBackgroundModules.js';
+import { createFileSystemModule } from './createFileSystemModule.js';
+import { createMediaModules } from './createMediaModules.js';
 import { createSqliteModule } from './createSqliteModule.js';
+import { NativeCameraView } from './NativeCameraView.js';
 import { nativeDevice } from './nativeDevice.js';
 
 function createSecureStoreModule() {
@@ -19,6 +23,8 @@ function createSecureStoreModule() {
 
 function createExpoModules() {
   return {
+    ...createBackgroundModules(),
+    ...createMediaModules(),
     ExpoClipboard: {
       getStringAsync: async () => nativeDevice.clipboardText,
       async setStringAsync(text) {
@@ -40,6 +46,7 @@ function createExpoModules() {
     ExponentConstants: { manifest: appConfig.expo, executionEnvironment: 'bare' },
     ExpoSecureStore: createSecureStoreModule(),
     ExpoSQLite: createSqliteModule(),
+    FileSystem: createFileSystemModule(),
   };
 }
 
@@ -49,11 +56,14 @@ export function installExpoModules() {
   const modules = Object.fromEntries(
     Object.entries(createExpoModules()).map(([name, members]) => [
       name,
-      Object.assign(new core.NativeModule(), members),
+      Object.defineProperties(new core.NativeModule(), Object.getOwnPropertyDescriptors(members)),
     ]),
   );
   for (const loaderName of ['requireNativeModule', 'requireOptionalNativeModule']) {
     const loadDefaultMock = core[loaderName];
     core[loaderName] = (name) => modules[name] ?? loadDefaultMock(name);
   }
+  const loadDefaultView = core.requireNativeViewManager;
+  core.requireNativeViewManager = (name, ...parameters) =>
+    name === 'ExpoCamera' ? NativeCameraView : loadDefaultView(name, ...parameters);
 }

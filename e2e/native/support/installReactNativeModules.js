@@ -43,6 +43,11 @@ export function installReactNativeModules() {
     removeListeners() {},
     getCurrentState: async () => getNetworkState(),
   });
+  defineNativeModule('RNDocumentViewer', {
+    async viewDocument(uri, _permissions, mimeType) {
+      nativeDevice.exportedFiles.push({ target: 'viewer', uri, mimeType });
+    },
+  });
   // Android's dialogs. A test sets their results with `open.mockResolvedValueOnce`.
   for (const name of [
     'RNCDatePicker',

@@ -1,16 +1,24 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 function createInitialState() {
   return {
+    cameraPhoto: null,
     clipboardText: '',
     databaseDirectory: null,
+    deniedPermissions: [],
+    documentDirectoryName: 'documents',
+    exportedFiles: [],
     hapticEvents: [],
     isConnected: true,
     launchUrl: null,
     locale: { languageTag: 'en-US', decimalSeparator: '.' },
     calendar: { timeZone: 'UTC', uses24hourClock: false },
+    permissionRequests: [],
+    /** The `{ name, mime, bytes }` of the files that the user chooses in the next picker. */
+    pickedFiles: [],
+    scheduledTasks: new Map(),
     secureItems: new Map(),
     sqliteConnections: new Map(),
   };
@@ -22,6 +30,12 @@ export const nativeDevice = createInitialState();
 export function getDatabaseDirectory() {
   nativeDevice.databaseDirectory ??= mkdtempSync(path.join(tmpdir(), 'fieldstone-device-'));
   return nativeDevice.databaseDirectory;
+}
+
+export function getDeviceDirectory(name) {
+  const directory = path.join(getDatabaseDirectory(), name);
+  mkdirSync(directory, { recursive: true });
+  return directory;
 }
 
 /** Closes every database and rolls back open transactions, as a killed process does. */

@@ -30,6 +30,8 @@ export function createKillableAdapters(options) {
   return {
     adapters: {
       ...adapters,
+      fileSystem: guardMethods(adapters.fileSystem),
+      fileTransfer: guardMethods(adapters.fileTransfer),
       keyValueStorage: guardMethods(adapters.keyValueStorage),
       secureStorage: guardMethods(adapters.secureStorage),
       sqlite: guardMethods({

@@ -6,6 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useAccount, useAppearance } from '../../data/account/accountHooks.js';
 import { DataProvider } from '../../data/runtime/DataProvider.js';
 import { useAppFonts } from '../../theme/useAppFonts.js';
+import { MediaProvider } from '../attachments/MediaContext.js';
+import { MediaHost } from '../attachments/MediaHost.js';
 import { AppTheme } from './AppTheme.js';
 import { useHomePath } from './useHomePath.js';
 
@@ -33,6 +35,7 @@ function RootStack() {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
+      <MediaHost />
     </AppTheme>
   );
 }
@@ -43,7 +46,9 @@ export function RootLayout() {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <DataProvider>{areFontsReady && <RootStack />}</DataProvider>
+        <DataProvider>
+          <MediaProvider>{areFontsReady && <RootStack />}</MediaProvider>
+        </DataProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -2,12 +2,15 @@ import { isEmptyValue } from '@fieldstone/domain';
 import { View } from 'react-native';
 
 import { createStyles } from '../../theme/index.js';
+import { AttachmentThumbnail } from '../attachments/AttachmentThumbnail.js';
 import { AppText, Icon, Pill } from '../ui/index.js';
 import { getSelectedChoices, useValueFormatter } from './formatValue.js';
 
 // A truncated line never shows more, and laying out 20,000 characters per cell is slow.
 const charactersPerLine = 200;
 const singleLinePillCount = 2;
+const thumbnailSize = 30;
+const thumbnailSlotCount = 3;
 
 function TextValue({ field, data, numberOfLines, variant = 'secondary', color }) {
   const text = useValueFormatter()(field, data);
@@ -44,13 +47,27 @@ function CheckMark() {
   return <Icon name="checkbox-marked" color="success" accessibilityLabel="Yes" />;
 }
 
+function FileThumbnails({ data }) {
+  const styles = useStyles();
+  const shownIds = data.length > thumbnailSlotCount ? data.slice(0, thumbnailSlotCount - 1) : data;
+  const hiddenCount = data.length - shownIds.length;
+  return (
+    <View style={styles.pills}>
+      {shownIds.map((id) => (
+        <AttachmentThumbnail key={id} attachmentId={id} size={thumbnailSize} />
+      ))}
+      {hiddenCount > 0 && <Pill label={`+${hiddenCount}`} style={styles.countPill} />}
+    </View>
+  );
+}
+
 const renderersByFieldType = {
   text: TextValue,
   number: TextValue,
   date: TextValue,
   list: ChoicePills,
   checkbox: CheckMark,
-  file: TextValue,
+  file: FileThumbnails,
 };
 
 /** Shows a value read-only, and nothing for an empty one. `variant` and `color` apply to text. */

@@ -1,31 +1,44 @@
-import { areValuesEqual, convertValue, failures, validateValue } from '@fieldstone/domain';
+import {
+  areValuesEqual,
+  convertValue,
+  failures,
+  listFileChanges,
+  validateValue,
+} from '@fieldstone/domain';
 
 import { deleteFailedEntry, getFailedValuesByRowId } from '../../database/failedEntries.js';
 import { getRows } from '../../database/rows.js';
 import { getStructureRecord } from '../../database/structure.js';
 import { getSaveTimestamp } from '../../sync/enqueueItems.js';
+import { registerFiles } from '../attachments/attachmentCommands.js';
+import { writeDraft } from '../drafts/drafts.js';
 import { CommandError, throwIfFailure } from '../runtime/CommandError.js';
 import { writeItems } from '../runtime/writeItems.js';
 
 // `values` is a map from field id to data. An invalid value rejects the whole command with a
 // CommandError that has its `fieldId`. Forms check for missing required values before they call.
 
-/** Resolves to the new row's id. */
-export async function createRow(session, { workspaceId, tableId, values }) {
-  const [rowId] = await createRows(session, { workspaceId, tableId, rows: [values] });
+/** Takes the other parameters of `createRows`, and resolves to the new row's id. */
+export async function createRow(session, { values, ...parameters }) {
+  const [rowId] = await createRows(session, { ...parameters, rows: [values] });
   return rowId;
 }
 
-/** Creates a row for each `values` map in `rows`, and resolves to their ids. */
-export async function createRows(session, { workspaceId, tableId, rows }) {
+/**
+ * Creates a row for each `values` map in `rows`, and resolves to their ids. The draft `draftId` is
+ * deleted in the same transaction, so a restart cannot offer the saved input as another new row.
+ */
+export async function createRows(session, { workspaceId, tableId, rows, draftId }) {
   const rowIds = rows.map(() => session.createId());
   await writeItems(session, workspaceId, async (transaction) => {
     const fieldsById = await getFieldsById(transaction, rows);
     const createdAt = getSaveTimestamp(null, session.getServerTime());
-    return rows.flatMap((values, index) => [
+    const items = rows.flatMap((values, index) => [
       { type: 'row.create', id: rowIds[index], data: { tableId, createdAt } },
-      ...createValueItems({ id: rowIds[index], values: {} }, values, fieldsById, createdAt),
+      ...createValueItems({ id: rowIds[index], values: {} }, { values }, fieldsById, createdAt),
     ]);
+    if (draftId) await writeDraft(transaction, { workspaceId, draftId, data: null });
+    return prependAttachmentItems(transaction, workspaceId, items);
   });
   return rowIds;
 }
@@ -33,46 +46,37 @@ export async function createRows(session, { workspaceId, tableId, rows }) {
 /**
  * Writes those of `values` that differ from the row's. A row or field that was deleted elsewhere is
  * written too: the server refuses the values, and the failed list keeps them.
+ *
+ * A file value is sent as the files added to and removed from `baseValues`, the values that the user
+ * saw (by default the row's), so files that others add meanwhile stay.
  */
-export function updateRow(session, { workspaceId, rowId, values }) {
-  return updateRows(session, { workspaceId, updates: [{ rowId, values }] });
+export function updateRow(session, { workspaceId, ...update }) {
+  return updateRows(session, { workspaceId, updates: [update] });
 }
 
 /** Like `updateRow` for `updates`, a list of `{ rowId, values }` with distinct rows. */
 export function updateRows(session, { workspaceId, updates }) {
-  return writeItems(session, workspaceId, async (transaction) => {
-    const rowIds = updates.map((update) => update.rowId);
-    const rows = await getRows(transaction, rowIds);
-    const fieldsById = await getFieldsById(
-      transaction,
-      updates.map((update) => update.values),
-    );
-    const serverTime = session.getServerTime();
-
-    return updates.flatMap(({ rowId, values }) => {
-      const row = rows.get(rowId);
-      if (!row) throw new CommandError(failures.notFound);
-      return createValueItems(row, values, fieldsById, getSaveTimestamp(row, serverTime));
-    });
-  });
+  return writeItems(session, workspaceId, (transaction) =>
+    createUpdateItems(session, transaction, { workspaceId, updates }),
+  );
 }
 
 /**
- * Saves a form, in which the user sees each failed value. A new value resolves an earlier one of
- * theirs that the server refused as invalid. A value that lost a conflict stays in the failed list.
+ * Like `updateRow` for a form, in which the user sees each failed value. A new value resolves an
+ * earlier one of theirs that the server refused as invalid. A value that lost a conflict stays in
+ * the failed list. With `restoreDeleted`, the same transaction first restores the row.
  */
-export async function saveRowForm(session, { workspaceId, rowId, values }) {
-  const failedValuesByRowId = await session.database.read((reader) =>
-    getFailedValuesByRowId(reader, [rowId]),
-  );
-  await updateRow(session, { workspaceId, rowId, values });
-
-  const correctedValues = (failedValuesByRowId.get(rowId) ?? []).filter(
-    ({ fieldId, code }) => code === 'invalid_value' && fieldId in values,
-  );
-  if (correctedValues.length === 0) return;
-  await session.database.write(async (transaction) => {
+export function saveRowForm(session, { workspaceId, restoreDeleted = false, ...update }) {
+  const { rowId, values } = update;
+  return writeItems(session, workspaceId, async (transaction) => {
+    const failedValuesByRowId = await getFailedValuesByRowId(transaction, [rowId]);
+    const correctedValues = (failedValuesByRowId.get(rowId) ?? []).filter(
+      ({ fieldId, code }) => code === 'invalid_value' && fieldId in values,
+    );
     for (const failedValue of correctedValues) await deleteFailedEntry(transaction, failedValue);
+
+    const items = await createUpdateItems(session, transaction, { workspaceId, updates: [update] });
+    return restoreDeleted ? [{ type: 'row.restore', id: rowId }, ...items] : items;
   });
 }
 
@@ -82,6 +86,23 @@ export function deleteRows(session, { workspaceId, rowIds }) {
 
 export function restoreRows(session, { workspaceId, rowIds }) {
   return writeItems(session, workspaceId, () => rowIds.map((id) => ({ type: 'row.restore', id })));
+}
+
+async function createUpdateItems(session, transaction, { workspaceId, updates }) {
+  const rowIds = updates.map((update) => update.rowId);
+  const rows = await getRows(transaction, rowIds);
+  const fieldsById = await getFieldsById(
+    transaction,
+    updates.map((update) => update.values),
+  );
+  const serverTime = session.getServerTime();
+
+  const items = updates.flatMap((update) => {
+    const row = rows.get(update.rowId);
+    if (!row) throw new CommandError(failures.notFound);
+    return createValueItems(row, update, fieldsById, getSaveTimestamp(row, serverTime));
+  });
+  return prependAttachmentItems(transaction, workspaceId, items);
 }
 
 async function getFieldsById(reader, valueMaps) {
@@ -94,11 +115,21 @@ async function getFieldsById(reader, valueMaps) {
   return fieldsById;
 }
 
-function createValueItems(row, values, fieldsById, updatedAt) {
+async function prependAttachmentItems(transaction, workspaceId, items) {
+  const files = items.filter(({ type }) => type === 'value.add').map(({ data }) => ({ id: data }));
+  return (await registerFiles(transaction, workspaceId, files)).concat(items);
+}
+
+function createValueItems(row, { values, baseValues }, fieldsById, updatedAt) {
   return Object.entries(values).flatMap(([fieldId, data]) => {
     const field = fieldsById.get(fieldId);
-    if (areValuesEqual(data, convertValue(field, row.values[fieldId]?.data))) return [];
+    const rowData = convertValue(field, row.values[fieldId]?.data);
+    if (areValuesEqual(data, rowData)) return [];
     throwIfFailure(validateValue(field, data), { fieldId });
-    return [{ type: 'value.set', rowId: row.id, fieldId, data, updatedAt }];
+    const changes =
+      field.type === 'file'
+        ? listFileChanges(baseValues ? baseValues[fieldId] : rowData, data)
+        : [{ type: 'value.set', data }];
+    return changes.map((change) => ({ ...change, rowId: row.id, fieldId, updatedAt }));
   });
 }

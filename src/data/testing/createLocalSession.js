@@ -15,6 +15,7 @@ export async function createLocalSession({ platform } = {}) {
   const userId = adapters.createId();
   const database = await openDatabase({ sqlite: adapters.sqlite, name: 'test.db', userId });
   return {
+    storageId: 'local',
     userId,
     database,
     adapters,

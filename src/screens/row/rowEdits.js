@@ -1,8 +1,10 @@
 import {
+  applyValueItem,
   areValuesEqual,
   convertValue,
   findChoice,
   isEmptyValue,
+  listFileChanges,
   validateValue,
 } from '@fieldstone/domain';
 
@@ -30,7 +32,8 @@ export function applyInput(edits, { field, data, text, problem, rowData = null }
   const isBlankText = typeof data === 'string' && isEmptyValue(data);
   if (!problem && !isBlankText && areValuesEquivalent(data, rowData)) return otherEdits;
 
-  const baseData = previousEdit ? previousEdit.baseData : rowData;
+  // A file input shows the edit rebased on the row's value; see `rebaseFileEdits`.
+  const baseData = previousEdit && field.type !== 'file' ? previousEdit.baseData : rowData;
   const edit = { field: copyDefinition(field, data), data, baseData, text, problem };
   return { ...otherEdits, [field.id]: edit };
 }
@@ -75,6 +78,21 @@ function convertEdit(edit, field) {
   if (data === null && hasContent(edit)) return null;
   if (data === edit.data && !edit.problem) return edit;
   return { field: copyDefinition(field, data), data, baseData: edit.baseData };
+}
+
+/** Applies the files that the user added and removed to the row's current ones, so both stay. */
+export function rebaseFileEdits(edits, rowValues) {
+  return Object.fromEntries(
+    Object.entries(edits).map(([fieldId, edit]) => {
+      const rowData = rowValues[fieldId] ?? null;
+      if (edit.field.type !== 'file' || areValuesEqual(edit.baseData, rowData)) {
+        return [fieldId, edit];
+      }
+      const changes = listFileChanges(convertValue(edit.field, edit.baseData), edit.data);
+      const data = changes.reduce(applyValueItem, rowData);
+      return [fieldId, { ...edit, data, baseData: rowData }];
+    }),
+  );
 }
 
 /** Returns the values that Save writes: the edited ones that differ from `rowValues`. */

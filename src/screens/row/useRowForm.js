@@ -4,6 +4,7 @@ import {
   applyInput,
   getChangedValues,
   getFilledValues,
+  rebaseFileEdits,
   reconcileEdits,
   removeSavedEdits,
 } from './rowEdits.js';
@@ -54,11 +55,20 @@ export function useRowForm(source, initialValues) {
   /** Reads the store, so it is current also before the next render. */
   function getSnapshot() {
     const edits = store.getState().data?.edits ?? noEdits;
-    const { activeEdits, orphanedEdits } = reconcileEdits(edits, editableFields);
+    const { activeEdits: fittedEdits, orphanedEdits } = reconcileEdits(edits, editableFields);
+    const activeEdits = rebaseFileEdits(fittedEdits, rowValues);
     const changedValues = getChangedValues(activeEdits, rowValues);
     const hasChanges = Object.keys(changedValues).length > 0;
     const hasUnsavedInput = hasChanges || orphanedEdits.length > 0;
-    return { edits, activeEdits, orphanedEdits, changedValues, hasChanges, hasUnsavedInput };
+    return {
+      edits,
+      activeEdits,
+      orphanedEdits,
+      rowValues,
+      changedValues,
+      hasChanges,
+      hasUnsavedInput,
+    };
   }
 
   /** Removes what a save of `snapshot` wrote, and returns the remaining draft or null. */
@@ -93,7 +103,6 @@ export function useRowForm(source, initialValues) {
 
   return {
     ...getSnapshot(),
-    rowValues,
     isEditable,
     isRestored,
     discardCount,

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useAdapters } from '../../adapters/AdapterContext.js';
 import { useToast } from '../../components/ui/index.js';
 import { saveDraft } from '../../data/drafts/drafts.js';
-import { createRow, restoreRows, saveRowForm } from '../../data/rows/rowCommands.js';
+import { createRow, saveRowForm } from '../../data/rows/rowCommands.js';
 import { useOperation } from '../../data/runtime/useCommand.js';
 import { useSession } from '../../data/runtime/RuntimeContext.js';
 import { getFilledValues, getRowDraftId, listInvalidFields } from './rowEdits.js';
@@ -13,7 +13,7 @@ import { getFilledValues, getRowDraftId, listInvalidFields } from './rowEdits.js
  * `onInvalid(field)` receives the first field that blocks a save.
  */
 export function useRowSave(source, form, onInvalid) {
-  const { workspaceId, table, fields, row, isNew } = source;
+  const { workspaceId, table, fields, row, isNew, draftId } = source;
   const session = useSession();
   const { haptics } = useAdapters();
   const showToast = useToast();
@@ -23,19 +23,20 @@ export function useRowSave(source, form, onInvalid) {
 
   async function writeNewRow(snapshot) {
     const values = getFilledValues(fields, { ...form.rowValues, ...snapshot.changedValues });
-    const rowId = await createRow(session, { workspaceId, tableId: table.id, values });
+    const rowId = await createRow(session, { workspaceId, tableId: table.id, values, draftId });
     const remainingDraft = form.completeSave(snapshot);
     if (remainingDraft) {
-      const draftId = getRowDraftId(table.id, rowId);
-      await saveDraft(session, { workspaceId, draftId, data: remainingDraft });
+      const rowDraftId = getRowDraftId(table.id, rowId);
+      await saveDraft(session, { workspaceId, draftId: rowDraftId, data: remainingDraft });
       form.discardDraft();
     }
     return rowId;
   }
 
   async function writeChangedValues(snapshot) {
-    if (row.isDeleted) await restoreRows(session, { workspaceId, rowIds: [row.id] });
-    await saveRowForm(session, { workspaceId, rowId: row.id, values: snapshot.changedValues });
+    const { changedValues: values, rowValues: baseValues } = snapshot;
+    const restoreDeleted = row.isDeleted;
+    await saveRowForm(session, { workspaceId, rowId: row.id, values, baseValues, restoreDeleted });
     // Removing the edits before the row is read again would show its old values for a moment.
     await source.reloadRow();
     form.completeSave(snapshot);

@@ -42,11 +42,13 @@ export function SetValueSheet({ fields, rowCount, onSubmit, onDismiss }) {
       <SelectField
         label="Field"
         placeholder="Choose a field"
-        options={fields.map(({ id, name, type }) => ({
-          value: id,
-          label: name,
-          icon: getFieldTypeIcon(type),
-        }))}
+        options={fields
+          .filter(({ type }) => type !== 'file')
+          .map(({ id, name, type }) => ({
+            value: id,
+            label: name,
+            icon: getFieldTypeIcon(type),
+          }))}
         value={fieldId}
         onChange={selectField}
       />
