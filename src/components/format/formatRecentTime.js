@@ -9,6 +9,26 @@ function formatWithOptions(date, languageTag, options) {
   return formatters.get(key).format(date);
 }
 
+/** Returns "09:42" or "9:42 AM". */
+export function formatTimeOfDay(time, { languageTag, uses24HourClock }) {
+  return formatWithOptions(new Date(time), languageTag, {
+    hour: uses24HourClock ? '2-digit' : 'numeric',
+    minute: '2-digit',
+    hourCycle: uses24HourClock ? 'h23' : 'h12',
+  });
+}
+
+/** Returns "Today", "Yesterday", or the weekday and date, with the year when it is another one. */
+export function formatDayHeading(time, { now, languageTag }) {
+  const date = new Date(time);
+  const dayCount = differenceInCalendarDays(now, date);
+  if (dayCount <= 0) return 'Today';
+  if (dayCount === 1) return 'Yesterday';
+  const year = isSameYear(date, now) ? undefined : 'numeric';
+  const options = { weekday: 'long', day: 'numeric', month: 'long', year };
+  return formatWithOptions(date, languageTag, options);
+}
+
 /**
  * Returns the shortest clear form of a past instant: "09:42", "Yesterday", "Friday", "14 Dec", or
  * the date with its year. `time` and `now` are ISO strings, epoch milliseconds or dates.
@@ -18,12 +38,21 @@ export function formatRecentTime(time, { now, languageTag, uses24HourClock }) {
   const dayCount = differenceInCalendarDays(now, date);
   const formatDate = (options) => formatWithOptions(date, languageTag, options);
 
-  if (dayCount <= 0) {
-    const hour = uses24HourClock ? '2-digit' : 'numeric';
-    return formatDate({ hour, minute: '2-digit', hourCycle: uses24HourClock ? 'h23' : 'h12' });
-  }
+  if (dayCount <= 0) return formatTimeOfDay(date, { languageTag, uses24HourClock });
   if (dayCount === 1) return 'Yesterday';
   if (dayCount < 7) return formatDate({ weekday: 'long' });
   const year = isSameYear(date, now) ? undefined : 'numeric';
   return formatDate({ day: 'numeric', month: 'short', year });
+}
+
+/** Returns the time of day alone, such as "09:42". */
+export function formatClockTime(time, timeContext) {
+  return formatRecentTime(time, { ...timeContext, now: time });
+}
+
+/** Returns "09:42" for today, and otherwise the day too, such as "Friday, 09:42". */
+export function formatDayAndTime(time, timeContext) {
+  const clockTime = formatClockTime(time, timeContext);
+  if (differenceInCalendarDays(timeContext.now, time) <= 0) return clockTime;
+  return `${formatRecentTime(time, timeContext)}, ${clockTime}`;
 }

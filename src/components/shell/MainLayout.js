@@ -1,16 +1,18 @@
-import { Stack, usePathname } from 'expo-router';
+import { Stack, useNavigationContainerRef, usePathname } from 'expo-router';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAccount } from '../../data/account/accountHooks.js';
+import { useUnreadNotificationCount } from '../../data/notifications/notificationHooks.js';
 import { useSyncStatus } from '../../data/sync/syncHooks.js';
 import { useWorkspace } from '../../data/workspaces/workspaceHooks.js';
 import { createStyles, durations, useLayout } from '../../theme/index.js';
 import { formatCount } from '../format/formatCount.js';
 import { BottomBar } from './BottomBar.js';
-import { getNavigationLocation, mainDestinations, workspaceTabs } from './destinations.js';
+import { getNavigationLocation, mainDestinations } from './destinations.js';
 import { openDestination, openWorkspaceTab } from './navigation.js';
 import { NavigationRail } from './NavigationRail.js';
 import { RailContext } from './screenInsets.js';
+import { useWorkspaceTabs } from './useWorkspaceTabs.js';
 
 function useLocation() {
   return getNavigationLocation(usePathname());
@@ -19,14 +21,22 @@ function useLocation() {
 function useMainNavigationProps() {
   const { destinationKey } = useLocation();
   const { failedCount } = useSyncStatus();
-  const syncBadge = failedCount > 0 && {
-    badgeCount: failedCount,
-    badgeHint: `${formatCount(failedCount, 'change')} failed`,
+  const unreadCount = useUnreadNotificationCount();
+  const navigationRef = useNavigationContainerRef();
+  const badges = {
+    notifications: unreadCount > 0 && {
+      badgeCount: unreadCount,
+      badgeHint: `${unreadCount} unread`,
+    },
+    sync: failedCount > 0 && {
+      badgeCount: failedCount,
+      badgeHint: `${formatCount(failedCount, 'change')} failed`,
+    },
   };
   return {
-    items: mainDestinations.map((item) => (item.key === 'sync' ? { ...item, ...syncBadge } : item)),
+    items: mainDestinations.map((item) => ({ ...item, ...badges[item.key] })),
     activeKey: destinationKey,
-    onSelect: (key) => openDestination(key, destinationKey),
+    onSelect: (key) => openDestination(key, destinationKey, navigationRef.getRootState()),
   };
 }
 
@@ -40,10 +50,11 @@ function MainBottomBar() {
 
 function WorkspaceBottomBar({ workspaceId, workspaceTabKey }) {
   const { data: workspace } = useWorkspace(workspaceId);
+  const tabs = useWorkspaceTabs(workspaceId);
   if (!workspace || !workspaceTabKey) return null;
   return (
     <BottomBar
-      items={workspaceTabs}
+      items={tabs}
       activeKey={workspaceTabKey}
       onSelect={(key) => openWorkspaceTab(workspaceId, key, workspaceTabKey)}
     />

@@ -8,6 +8,13 @@ export const mainDestinations = [
     activeIcon: 'view-grid',
   },
   {
+    key: 'notifications',
+    label: 'Notifications',
+    path: '/notifications',
+    icon: 'bell-outline',
+    activeIcon: 'bell',
+  },
+  {
     key: 'sync',
     label: 'Sync',
     path: '/sync',
@@ -31,6 +38,13 @@ export const workspaceTabs = [
     suffix: '',
     icon: 'view-list-outline',
     activeIcon: 'view-list',
+  },
+  {
+    key: 'chat',
+    label: 'Chat',
+    suffix: '/chat',
+    icon: 'forum-outline',
+    activeIcon: 'forum',
   },
   {
     key: 'members',

@@ -5,10 +5,20 @@ export function openWorkspaceList() {
   router.dismissTo('/');
 }
 
-/** Opens a top-level screen. Switching between two of them adds no history entry. */
-export function openDestination(key, currentKey) {
+function hasRoute(navigationState, name) {
+  return navigationState.routes.some(
+    (route) => route.name === name || (route.state && hasRoute(route.state, name)),
+  );
+}
+
+/**
+ * Opens a top-level screen. Switching between two of them adds no history entry, and one that is
+ * already in `navigationState` is returned to, with its scroll position.
+ */
+export function openDestination(key, currentKey, navigationState) {
   const { path } = mainDestinations.find((destination) => destination.key === key);
-  if (key === 'workspaces') openWorkspaceList();
+  const isInHistory = key !== currentKey && hasRoute(navigationState, key);
+  if (key === 'workspaces' || isInHistory) router.dismissTo(path);
   else if (currentKey === 'workspaces') router.push(path);
   else if (key !== currentKey) router.replace(path);
 }
