@@ -8,12 +8,13 @@ import { Banner, Button, IconButton, SearchField } from '../../components/ui/ind
 import { useWorkspaceActions } from '../../components/workspaces/useWorkspaceActions.js';
 import { WorkspaceFormSheet } from '../../components/workspaces/WorkspaceFormSheet.js';
 import { useAccount } from '../../data/account/accountHooks.js';
+import { useUnreadNotificationCount } from '../../data/notifications/notificationHooks.js';
 import { useWorkspaceSummaries } from '../../data/workspaces/workspaceHooks.js';
 import { createStyles, useLayout } from '../../theme/index.js';
 import { GreetingCover } from './GreetingCover.js';
 import { WorkspaceGrid } from './WorkspaceGrid.js';
 import { WorkspaceListEmptyState } from './WorkspaceListEmptyState.js';
-import { describeWorkspaceList } from './workspaceText.js';
+import { describeUnread, describeWorkspaceList } from './workspaceText.js';
 import { WorkspaceTile } from './WorkspaceTile.js';
 
 /** The default colour is one that the fewest of the user's workspaces have. */
@@ -43,6 +44,7 @@ export function WorkspaceListScreen() {
   const { user, isSessionExpired } = useAccount();
   const timeContext = useTimeContext();
   const query = useWorkspaceSummaries();
+  const mentionCount = useUnreadNotificationCount('mention');
   const { getActions, editSheet } = useWorkspaceActions();
   const [searchText, setSearchText] = useState('');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -50,6 +52,7 @@ export function WorkspaceListScreen() {
 
   const workspaces = query.data ?? [];
   const hasWorkspaces = workspaces.length > 0;
+  const unreadCount = workspaces.reduce((sum, workspace) => sum + workspace.unreadCount, 0);
   const normalizedSearch = normalizeSearchText(searchText.trim());
   const matches = workspaces.filter(({ name }) =>
     normalizeSearchText(name).includes(normalizedSearch),
@@ -105,7 +108,11 @@ export function WorkspaceListScreen() {
     <>
       <GreetingCover
         name={user.displayName}
-        summary={hasWorkspaces && describeWorkspaceList(workspaces, timeContext.now)}
+        summary={
+          hasWorkspaces &&
+          (describeUnread({ mentionCount, unreadCount }) ||
+            describeWorkspaceList(workspaces, timeContext.now))
+        }
         timeContext={timeContext}
       />
       {isSessionExpired && <ExpiredSessionBanner />}

@@ -3,11 +3,21 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../../components/format/formatCount.js';
 import { formatRecentTime } from '../../components/format/formatRecentTime.js';
-import { ActionMenu, AppText, AvatarStack, Card, Pill } from '../../components/ui/index.js';
+import {
+  ActionMenu,
+  AppText,
+  AvatarStack,
+  Badge,
+  Card,
+  Icon,
+  Pill,
+} from '../../components/ui/index.js';
 import { WorkspaceIcon } from '../../components/workspaces/WorkspaceIcon.js';
 import { getMemberName } from '../../data/members/memberQueries.js';
 import { createStyles, useLayout } from '../../theme/index.js';
-import { describeActivity, describeWorkspace } from './workspaceText.js';
+import { describeActivity, describeUnread, describeWorkspace } from './workspaceText.js';
+
+const getActivityColor = ({ unreadCount }) => (unreadCount > 0 ? 'text' : 'textSecondary');
 
 function SyncPills({ workspace: { pendingCount, failedCount }, isShort }) {
   const styles = useStyles();
@@ -16,7 +26,7 @@ function SyncPills({ workspace: { pendingCount, failedCount }, isShort }) {
     return count > 99 ? '99+' : String(count);
   };
   return (
-    <View style={styles.pills}>
+    <View style={[styles.pills, !isShort && styles.fill]}>
       {failedCount > 0 && (
         <Pill tone="error" icon="alert-circle-outline" label={getLabel(failedCount, 'failed')} />
       )}
@@ -27,13 +37,27 @@ function SyncPills({ workspace: { pendingCount, failedCount }, isShort }) {
   );
 }
 
+function UnreadMarks({ workspace: { unreadCount, mentionCount }, style }) {
+  const styles = useStyles();
+  if (!unreadCount && !mentionCount) return null;
+  return (
+    <View style={[styles.unreadMarks, style]}>
+      {mentionCount > 0 && <Icon name="at" size={18} color="accentText" />}
+      <Badge count={unreadCount} tone="primary" />
+    </View>
+  );
+}
+
 function CompactContent({ workspace, activity }) {
   const styles = useStyles();
   return (
     <>
       <View style={styles.compactTop}>
         <WorkspaceIcon workspace={workspace} />
-        <SyncPills workspace={workspace} isShort />
+        <View style={styles.compactMarks}>
+          <UnreadMarks workspace={workspace} />
+          <SyncPills workspace={workspace} isShort />
+        </View>
       </View>
       <View style={styles.grow}>
         <AppText variant="itemTitle" numberOfLines={2}>
@@ -43,8 +67,8 @@ function CompactContent({ workspace, activity }) {
           {describeWorkspace(workspace)}
         </AppText>
       </View>
-      <AppText variant="metadata" color="textSecondary" numberOfLines={1}>
-        {activity}
+      <AppText variant="metadata" color={getActivityColor(workspace)} numberOfLines={1}>
+        {activity.text}
       </AppText>
     </>
   );
@@ -67,14 +91,20 @@ function RegularContent({ workspace, activity, user, timeContext }) {
             {describeWorkspace(workspace)}
           </AppText>
         </View>
+        <UnreadMarks workspace={workspace} style={styles.besideMenu} />
       </View>
       <View style={styles.row}>
-        <AppText variant="secondary" color="textSecondary" numberOfLines={1} style={styles.fill}>
-          {activity}
+        <AppText
+          variant="secondary"
+          color={getActivityColor(workspace)}
+          numberOfLines={1}
+          style={styles.fill}
+        >
+          {activity.text}
         </AppText>
-        {workspace.lastActivity && (
+        {activity.at && (
           <AppText variant="metadata" color="textSecondary" isTabular>
-            {formatRecentTime(workspace.lastActivity.at, timeContext)}
+            {formatRecentTime(activity.at, timeContext)}
           </AppText>
         )}
       </View>
@@ -95,7 +125,8 @@ function Tile({ workspace, user, timeContext, actions }) {
     accessibilityLabel: [
       workspace.name,
       describeWorkspace(workspace),
-      activity,
+      describeUnread(workspace),
+      activity.text,
       failedCount > 0 && `${formatCount(failedCount, 'change')} failed`,
       pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting`,
     ]
@@ -148,8 +179,10 @@ const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titleRow: { alignItems: 'flex-start', paddingRight: spacing.xxl },
   compactTop: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  compactMarks: { flex: 1, alignItems: 'flex-end', gap: spacing.xxs },
+  unreadMarks: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  besideMenu: { marginTop: spacing.xs },
   pills: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',

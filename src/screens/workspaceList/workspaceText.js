@@ -1,6 +1,8 @@
-import { isSameDay } from 'date-fns';
+import { isAfter, isSameDay } from 'date-fns';
 import { formatCount } from '../../components/format/formatCount.js';
 import { workspaceKindDetails } from '../../components/workspaces/workspaceKindDetails.js';
+
+const maximumPreviewLength = 120;
 
 export function getFirstName(name) {
   return name.split(/[\s@]/)[0];
@@ -11,10 +13,20 @@ export function getGreeting(hour) {
   return hour >= 12 && hour < 18 ? 'Good afternoon' : 'Good evening';
 }
 
+/** Returns a line such as "2 mentions · 5 unread", or '' when everything is read. */
+export function describeUnread({ mentionCount, unreadCount }) {
+  return [
+    mentionCount > 0 && formatCount(mentionCount, 'mention'),
+    unreadCount > 0 && `${unreadCount.toLocaleString()} unread`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 /** Returns a line such as "5 workspaces · 2 active today". */
 export function describeWorkspaceList(workspaces, now) {
-  const activeCount = workspaces.filter(
-    ({ lastActivity }) => lastActivity && isSameDay(lastActivity.at, now),
+  const activeCount = workspaces.filter(({ lastActivity, lastMessage }) =>
+    [lastActivity?.at, lastMessage?.sentAt].some((time) => time && isSameDay(time, now)),
   ).length;
   const countText = formatCount(workspaces.length, 'workspace');
   return activeCount > 0 ? `${countText} · ${activeCount} active today` : countText;
@@ -32,11 +44,34 @@ export function describeWorkspace({ kind, tableCount, members }) {
     .join(' · ');
 }
 
-/** Returns a line such as "Priya edited North depot". */
-export function describeActivity({ lastActivity, isDownloading, tableCount }, currentUserId) {
-  if (isDownloading) return 'Downloading…';
-  if (!lastActivity) return tableCount === 0 ? 'No tables yet' : 'No recent activity';
-  const { userId, authorName, isCreation, rowTitle } = lastActivity;
-  const author = userId === currentUserId ? 'You' : getFirstName(authorName ?? 'Someone');
+function getAuthorName({ isOwn, authorName }) {
+  return isOwn ? 'You' : getFirstName(authorName ?? 'Someone');
+}
+
+function describeLastMessage(message) {
+  const { text, attachmentCount } = message;
+  const author = getAuthorName(message);
+  if (text) return `${author}: ${text.slice(0, maximumPreviewLength).replace(/\s+/g, ' ')}`;
+  return `${author} sent ${attachmentCount === 1 ? 'a file' : `${attachmentCount} files`}`;
+}
+
+function describeRowChange({ userId, authorName, isCreation, rowTitle }, currentUserId) {
+  const author = getAuthorName({ isOwn: userId === currentUserId, authorName });
   return `${author} ${isCreation ? 'added' : 'edited'} ${rowTitle ? `“${rowTitle}”` : 'a row'}`;
+}
+
+/**
+ * Returns `{ text, at }` for the later of a workspace's last message and last row change, such as
+ * "Priya: Photos from the roof". While messages are unread, it is the message.
+ */
+export function describeActivity(workspace, currentUserId) {
+  const { lastActivity, lastMessage, unreadCount, isDownloading, tableCount } = workspace;
+  if (isDownloading) return { text: 'Downloading…' };
+  const isRowChangeLater =
+    lastActivity && lastMessage && isAfter(lastActivity.at, lastMessage.sentAt);
+  if (lastMessage && (unreadCount > 0 || !isRowChangeLater)) {
+    return { text: describeLastMessage(lastMessage), at: lastMessage.sentAt };
+  }
+  if (!lastActivity) return { text: tableCount === 0 ? 'No tables yet' : 'No recent activity' };
+  return { text: describeRowChange(lastActivity, currentUserId), at: lastActivity.at };
 }
