@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, Avatar, Icon, Pill } from '../../../components/ui/index.js';
+import { CommentCount } from '../../../components/values/CommentCount.js';
 import { SyncMark } from '../../../components/values/SyncMark.js';
 import { getMemberName } from '../../../data/members/memberQueries.js';
 import { createStyles } from '../../../theme/index.js';
@@ -41,7 +42,7 @@ function Detail({ field, text }) {
 /** `summary` comes from `useCardSummary`. `editor` is the member who last changed the row. */
 export function CardContent({ summary, editor, hasMoveButton }) {
   const styles = useStyles();
-  const { title, details, choices, date, syncState } = summary;
+  const { title, details, choices, date, commentCount, syncState } = summary;
   const hiddenChoiceCount = choices.length - maximumPillCount;
 
   return (
@@ -67,6 +68,7 @@ export function CardContent({ summary, editor, hasMoveButton }) {
             {date}
           </AppText>
         </View>
+        <CommentCount count={commentCount} />
         <SyncMark state={syncState} />
         {editor && <Avatar name={getMemberName(editor)} colorKey={editor.userId} size={24} />}
       </View>

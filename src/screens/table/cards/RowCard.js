@@ -2,6 +2,7 @@ import { memo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Touchable } from '../../../components/ui/index.js';
+import { describeCommentCount } from '../../../components/values/CommentCount.js';
 import { syncStateLabels } from '../../../components/values/SyncMark.js';
 import { createStyles } from '../../../theme/index.js';
 import { CardContent } from './CardContent.js';
@@ -13,12 +14,13 @@ const moveActions = [{ name: 'move', label: 'Move to' }];
 // The board's gesture handles the long press. A handler here keeps its release from being a press.
 const longPressProps = { delayLongPress: liftDelay - 50, onLongPress: () => {} };
 
-function describeCard({ details, choices, date, syncState }) {
+function describeCard({ details, choices, date, commentCount, syncState }) {
   return [
     syncStateLabels[syncState],
     ...details.map(({ field, text }) => `${field.name}: ${text}`),
     ...choices.map(({ label }) => label),
     date,
+    describeCommentCount(commentCount),
   ]
     .filter(Boolean)
     .join(', ');

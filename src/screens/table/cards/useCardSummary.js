@@ -21,6 +21,7 @@ export function useCardSummary({ row, fields, groupFieldId }) {
     choices: cardFields.listFields.flatMap((field) =>
       getSelectedChoices(field, row.values[field.id]),
     ),
+    commentCount: row.commentCount,
     syncState: getRowSyncState(row),
   };
 }

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../../components/ui/index.js';
+import { CommentCount, describeCommentCount } from '../../../components/values/CommentCount.js';
 import { useValueFormatter } from '../../../components/values/formatValue.js';
 import {
   getValueSyncState,
@@ -104,7 +105,11 @@ export const FrozenRow = memo(function FrozenRow({
         role={isSelecting ? 'checkbox' : 'button'}
         accessibilityLabel={title || untitledLabel}
         aria-checked={isChecked}
-        aria-valuetext={joinSpokenText(isIncomplete && incompleteLabel, syncStateLabels[syncState])}
+        aria-valuetext={joinSpokenText(
+          isIncomplete && incompleteLabel,
+          syncStateLabels[syncState],
+          describeCommentCount(row.commentCount),
+        )}
         feedback="highlight"
         onPress={() => onPress(row)}
         onLongPress={onLongPress && (() => onLongPress(row))}
@@ -131,6 +136,7 @@ export const FrozenRow = memo(function FrozenRow({
             </AppText>
           )}
         </View>
+        <CommentCount count={row.commentCount} />
         {isIncomplete && (
           <Icon
             name="alert-outline"
