@@ -1,6 +1,7 @@
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
 
 export const radii = {
+  bubbleJoint: 5,
   pill: 9,
   segment: 12,
   control: 15,

@@ -22,6 +22,7 @@ const colorPairs = [
   ...['errorFill', 'warningFill', 'successFill', 'ownBubble'].flatMap((surface) =>
     ['text', 'textSecondary', 'accentText'].map((textColor) => [textColor, surface]),
   ),
+  ['text', 'searchMatch'],
   ['onFill', 'primary'],
   ['onFill', 'danger'],
   ['onInverse', 'inverse'],

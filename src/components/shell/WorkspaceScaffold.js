@@ -3,14 +3,12 @@ import { createStyles, useLayout } from '../../theme/index.js';
 import { ActionMenu, SegmentedControl } from '../ui/index.js';
 import { useWorkspaceActions } from '../workspaces/useWorkspaceActions.js';
 import { WorkspaceIcon } from '../workspaces/WorkspaceIcon.js';
-import { workspaceTabs } from './destinations.js';
 import { openWorkspaceList, openWorkspaceTab } from './navigation.js';
 import { Screen } from './Screen.js';
 import { BottomBarContext } from './screenInsets.js';
 import { SyncSubtitle } from './SyncSubtitle.js';
+import { useWorkspaceTabs } from './useWorkspaceTabs.js';
 import { WorkspaceGuard } from './WorkspaceGuard.js';
-
-const tabOptions = workspaceTabs.map(({ key, label, icon }) => ({ value: key, label, icon }));
 
 function WorkspaceScreen({
   workspace,
@@ -26,6 +24,7 @@ function WorkspaceScreen({
   const { isCompact, isMedium, isShort } = useLayout();
   const hasTabsBelowHeader = isMedium && !isShort;
   const { getActions, editSheet } = useWorkspaceActions({ onRemoved: openWorkspaceList });
+  const tabOptions = useWorkspaceTabs(workspace.id).map((tab) => ({ ...tab, value: tab.key }));
 
   const tabs = (
     <SegmentedControl

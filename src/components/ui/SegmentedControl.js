@@ -41,6 +41,7 @@ export function SegmentedControl({
               key={option.value}
               {...roleProps}
               accessibilityLabel={option.label}
+              accessibilityHint={option.badgeHint}
               disabled={disabled}
               onPress={() => onChange(option.value)}
               onLayout={(event) => recordLayout(option.value, event)}

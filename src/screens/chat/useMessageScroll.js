@@ -1,0 +1,108 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { getLatestSequence } from './listMessageItems.js';
+
+const endTolerance = 24;
+// Content counts as seen once the list has been still for this many milliseconds.
+const settleDelay = 250;
+// A larger batch is a backlog. The list stays where it is, so that the backlog is read from its start.
+const maximumFollowedCount = 3;
+
+/** Returns the index of the last item whose end is above the list's bottom edge, or -1. */
+function findLastSeenIndex(list) {
+  const { endIndex } = list.computeVisibleIndices();
+  const layout = list.getLayout(endIndex);
+  if (!layout) return -1;
+  const visibleEnd =
+    list.getAbsoluteLastScrollOffset() + list.getWindowSize().height - list.getFirstItemOffset();
+  return layout.y + layout.height <= visibleEnd + endTolerance ? endIndex : endIndex - 1;
+}
+
+/**
+ * Keeps a FlashList of `items` at its end while the user is there, and calls `onSeen(sequence)` with
+ * the latest message that has been in view while `isViewing`.
+ */
+export function useMessageScroll({
+  items,
+  hasNewer,
+  isViewing,
+  startsAtEnd,
+  onSeen,
+  onAtEndChange,
+}) {
+  const listRef = useRef(null);
+  const isFollowingRef = useRef(startsAtEnd);
+  const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
+  const latestSequenceRef = useRef(getLatestSequence(items));
+  const settleTimerRef = useRef(null);
+  const settleRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  function setFollowing(isFollowing) {
+    isFollowingRef.current = isFollowing;
+    onAtEndChange(isFollowing);
+  }
+
+  function settle() {
+    if (!isLoaded) return;
+    const lastSeenIndex = findLastSeenIndex(listRef.current);
+    const isAtEnd = lastSeenIndex === items.length - 1 && !hasNewer;
+    if (isAtEnd || !isFollowingRef.current) setFollowing(isAtEnd);
+    if (isViewing) onSeen(getLatestSequence(items.slice(0, lastSeenIndex + 1)));
+  }
+
+  function scheduleSettle() {
+    clearTimeout(settleTimerRef.current);
+    settleTimerRef.current = setTimeout(() => settleRef.current(), settleDelay);
+  }
+
+  useLayoutEffect(() => {
+    settleRef.current = settle;
+    const arrivedCount = items.filter(
+      ({ message }) => !message.isOwn && message.sequence > latestSequenceRef.current,
+    ).length;
+    latestSequenceRef.current = getLatestSequence(items);
+    if (hasNewer || arrivedCount > (isViewing ? maximumFollowedCount : 0)) setFollowing(false);
+  });
+
+  useEffect(() => {
+    scheduleSettle();
+    return () => clearTimeout(settleTimerRef.current);
+  }, [items, isViewing, isLoaded]);
+
+  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const { offset, contentHeight } = lastScrollRef.current;
+    lastScrollRef.current = { offset: contentOffset.y, contentHeight: contentSize.height };
+    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+    // FlashList also changes the offset, to compensate for a change in the content's height.
+    const isUserScrollingUp = contentOffset.y < offset && contentSize.height === contentHeight;
+
+    if (distanceToEnd <= endTolerance) setFollowing(!hasNewer);
+    else if (isUserScrollingUp) setFollowing(false);
+    scheduleSettle();
+  }
+
+  function handleResize({ animated }) {
+    if (isFollowingRef.current) listRef.current?.scrollToEnd({ animated });
+    scheduleSettle();
+  }
+
+  return {
+    listProps: {
+      ref: listRef,
+      onLoad: () => setIsLoaded(true),
+      onScroll: handleScroll,
+      onLayout: () => handleResize({ animated: false }),
+      onContentSizeChange: () => handleResize({ animated: isLoaded }),
+    },
+    isLoaded,
+    scrollToEnd() {
+      setFollowing(true);
+      listRef.current?.scrollToEnd({ animated: true });
+    },
+    scrollToIndex(index, options) {
+      setFollowing(false);
+      listRef.current?.scrollToIndex({ index, ...options });
+      scheduleSettle();
+    },
+  };
+}
