@@ -1,5 +1,8 @@
 import { useImperativeHandle } from 'react';
+import { Divider, IconButton } from '../../components/ui/index.js';
 import { getRowTitle } from '../../data/rows/rowView.js';
+import { RowComments } from './comments/RowComments.js';
+import { useCommentScroll } from './comments/useCommentScroll.js';
 import { MissingRow } from './MissingRow.js';
 import { listInvalidFields } from './rowEdits.js';
 import { RowFields } from './RowFields.js';
@@ -15,14 +18,19 @@ import { useRowSave } from './useRowSave.js';
 import { useRowSubtitle } from './useRowSubtitle.js';
 
 /** Row detail once its `source` has loaded. Mounted once per row. */
-export function RowEditor({ source, initialValues, isPane, onClose, onCreated, ref }) {
+export function RowEditor({ source, initialValues, commentId, isPane, onClose, onCreated, ref }) {
   const { table, fields, row, isNew } = source;
   const rowTitle = row && getRowTitle(row, fields);
   const subtitle = useRowSubtitle(source, { hasTableName: !isPane });
   const form = useRowForm(source, initialValues);
-  const { scrollRef, contentRef, registerField, scrollToField } = useFieldScroll();
-  const { saveRow, isBlocked, isSaving, errorMessage } = useRowSave(source, form, scrollToField);
-  const confirmLeave = useLeaveGuard({ form, saveRow, rowTitle });
+  const { scrollRef, contentRef, registerField, scrollToField, scrollToView } = useFieldScroll();
+  const commentScroll = useCommentScroll({ scrollRef, scrollToView, linkedCommentId: commentId });
+  const { saveRow, waitForSave, isBlocked, isSaving, errorMessage } = useRowSave(
+    source,
+    form,
+    scrollToField,
+  );
+  const confirmLeave = useLeaveGuard({ form, saveRow, waitForSave, rowTitle });
   const actions = useRowActions({ source, form, rowTitle, confirmLeave, onClose, onCreated });
   useImperativeHandle(ref, () => ({ confirmLeave }));
 
@@ -55,9 +63,23 @@ export function RowEditor({ source, initialValues, isPane, onClose, onCreated, r
       onSave={handleSave}
     />
   );
-  const headerActions = form.isEditable && !isMissing && !isNew && (
-    <RowHeaderActions isPane={isPane} rowTitle={rowTitle} actions={actions} />
+  const isStored = !isMissing && !isNew;
+  const headerActions = isStored && (
+    <>
+      {row.commentCount > 0 && (
+        <IconButton
+          icon="comment-text-outline"
+          accessibilityLabel="Go to comments"
+          onPress={commentScroll.revealSection}
+        />
+      )}
+      {form.isEditable && (
+        <RowHeaderActions isPane={isPane} rowTitle={rowTitle} actions={actions} />
+      )}
+    </>
   );
+  // The space above the keyboard goes to the comment while one is being typed.
+  const footer = !commentScroll.isTypingComment && saveBar;
 
   return (
     <RowFrame
@@ -67,7 +89,13 @@ export function RowEditor({ source, initialValues, isPane, onClose, onCreated, r
       actions={headerActions}
       onClose={handleClose}
     >
-      <RowScroll isPane={isPane} scrollRef={scrollRef} contentRef={contentRef} footer={saveBar}>
+      <RowScroll
+        isPane={isPane}
+        scrollRef={scrollRef}
+        contentRef={contentRef}
+        footer={footer}
+        {...commentScroll.scrollProps}
+      >
         <RowNotices source={source} form={form} isDeleted={isDeleted} />
         {(form.isEditable || !isMissing) && (
           <RowSection isPane={isPane}>
@@ -77,6 +105,17 @@ export function RowEditor({ source, initialValues, isPane, onClose, onCreated, r
               form={form}
               isSaveBlocked={isBlocked}
               registerField={registerField}
+            />
+          </RowSection>
+        )}
+        {isStored && isPane && <Divider />}
+        {isStored && (
+          <RowSection isPane={isPane}>
+            <RowComments
+              workspaceId={source.workspaceId}
+              row={row}
+              linkedCommentId={commentId}
+              scroll={commentScroll}
             />
           </RowSection>
         )}

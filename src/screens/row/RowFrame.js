@@ -50,7 +50,7 @@ export function RowFrame({ isPane, title, subtitle, actions, onClose, children }
 }
 
 /** Scrolls notices and `RowSection`s above a pinned `footer`. */
-export function RowScroll({ isPane, scrollRef, contentRef, footer, children }) {
+export function RowScroll({ isPane, scrollRef, contentRef, footer, children, ...scrollProps }) {
   const { spacing } = useTheme();
   const styles = useStyles();
   const { gap } = useLayout();
@@ -58,6 +58,7 @@ export function RowScroll({ isPane, scrollRef, contentRef, footer, children }) {
   const { paddingBottom } = useScreenPadding();
   return (
     <FormScroll
+      {...scrollProps}
       ref={scrollRef}
       footer={footer}
       bottomInset={bottomInset}

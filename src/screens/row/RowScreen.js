@@ -16,7 +16,7 @@ function parseInitialValues(json) {
 }
 
 export function RowScreen() {
-  const { workspaceId, tableId, rowId, initialValues: json } = useLocalSearchParams();
+  const { workspaceId, tableId, rowId, commentId, initialValues: json } = useLocalSearchParams();
   const initialValues = useMemo(() => parseInitialValues(json), [json]);
 
   return (
@@ -25,10 +25,13 @@ export function RowScreen() {
         workspaceId={workspaceId}
         tableId={tableId}
         rowId={rowId}
+        commentId={commentId}
         initialValues={initialValues}
         presentation="screen"
         onClose={() => navigateBack(`/workspaces/${workspaceId}`)}
-        onCreated={(id) => router.setParams({ rowId: id, initialValues: undefined })}
+        onCreated={(id) =>
+          router.setParams({ rowId: id, commentId: undefined, initialValues: undefined })
+        }
       />
     </WorkspaceGuard>
   );

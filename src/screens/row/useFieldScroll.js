@@ -13,11 +13,13 @@ export function useFieldScroll() {
     else viewsByFieldId.current.delete(fieldId);
   }, []);
 
-  function scrollToField(field) {
-    viewsByFieldId.current.get(field.id)?.measureLayout(contentRef.current, (_left, top) => {
+  function scrollToView(view) {
+    view?.measureLayout(contentRef.current, (_left, top) => {
       scrollRef.current?.scrollTo({ y: Math.max(0, top - scrollMargin) });
     });
   }
 
-  return { scrollRef, contentRef, registerField, scrollToField };
+  const scrollToField = (field) => scrollToView(viewsByFieldId.current.get(field.id));
+
+  return { scrollRef, contentRef, registerField, scrollToField, scrollToView };
 }

@@ -32,7 +32,7 @@ import { ViewOnlyPill } from './ViewOnlyPill.js';
 
 /** A workspace's Tables tab. The route's `tableId` and `rowId` are optional. */
 export function TablesScreen() {
-  const { workspaceId, tableId: requestedTableId, rowId } = useLocalSearchParams();
+  const { workspaceId, tableId: requestedTableId, rowId, commentId } = useLocalSearchParams();
   const { data: workspace } = useWorkspace(workspaceId);
   const tablesQuery = useTables(workspaceId);
   const { data: tables } = tablesQuery;
@@ -104,7 +104,7 @@ export function TablesScreen() {
     <RowDetail
       ref={rowDetail.ref}
       presentation="pane"
-      {...{ workspaceId, tableId, rowId }}
+      {...{ workspaceId, tableId, rowId, commentId }}
       initialValues={rowDetail.initialValues}
       onClose={rowDetail.onClose}
       onCreated={rowDetail.onCreated}

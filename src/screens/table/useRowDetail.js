@@ -5,6 +5,10 @@ import { useLayout } from '../../theme/index.js';
 import { newRowId } from '../row/rowEdits.js';
 import { openRowScreen } from './tableRoutes.js';
 
+function setRouteParameters(parameters) {
+  router.setParams({ rowId: undefined, commentId: undefined, ...parameters });
+}
+
 /**
  * Navigates between tables and rows. On a tablet the open row is the route's `rowId` parameter,
  * and its form, which takes `ref`, is asked about unsaved edits first.
@@ -18,7 +22,7 @@ export function useRowDetail({ workspaceId, tableId, rowId }) {
   async function navigate(parameters, newInitialValues) {
     if (ref.current && !(await ref.current.confirmLeave())) return false;
     setInitialValues(newInitialValues);
-    router.setParams({ tableId, rowId: undefined, ...parameters });
+    setRouteParameters({ tableId, ...parameters });
     return true;
   }
 
@@ -35,7 +39,7 @@ export function useRowDetail({ workspaceId, tableId, rowId }) {
     openNewRow: (values) => openRow(newRowId, values),
     openTable: (newTableId) => navigate({ tableId: newTableId }),
     requestClose: () => navigate({}),
-    onClose: () => router.setParams({ rowId: undefined }),
-    onCreated: (createdRowId) => router.setParams({ rowId: createdRowId }),
+    onClose: () => setRouteParameters(),
+    onCreated: (createdRowId) => setRouteParameters({ rowId: createdRowId }),
   };
 }

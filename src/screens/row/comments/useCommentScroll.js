@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+const highlightDuration = 4_000;
+
+/**
+ * Scrolls Row detail to its comments. The comment with `linkedCommentId` takes `linkedCommentRef`
+ * and stays in view while it is highlighted, because the fields above it may still change height.
+ */
+export function useCommentScroll({ scrollRef, scrollToView, linkedCommentId }) {
+  const sectionRef = useRef(null);
+  const linkedCommentRef = useRef(null);
+  const [revealedId, setRevealedId] = useState(null);
+  const [expiredId, setExpiredId] = useState(null);
+  const [isComposerFocused, setIsComposerFocused] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const highlightedId = linkedCommentId === expiredId ? null : linkedCommentId;
+
+  useEffect(() => {
+    if (!revealedId) return undefined;
+    const timer = setTimeout(() => setExpiredId(revealedId), highlightDuration);
+    return () => clearTimeout(timer);
+  }, [revealedId]);
+
+  function revealComposer() {
+    if (isKeyboardVisible) scrollRef.current?.assureFocusedInputVisible();
+    else scrollRef.current?.scrollToEnd();
+  }
+
+  function handleContentSizeChange() {
+    if (isComposerFocused) {
+      revealComposer();
+    } else if (highlightedId && linkedCommentRef.current) {
+      scrollToView(linkedCommentRef.current);
+      setRevealedId(highlightedId);
+    }
+  }
+
+  return {
+    sectionRef,
+    linkedCommentRef,
+    highlightedId,
+    revealComposer,
+    revealSection: () => scrollToView(sectionRef.current),
+    isTypingComment: isComposerFocused && isKeyboardVisible,
+    // Focus events bubble, so these go on a View around the composer.
+    composerProps: {
+      onFocus: () => setIsComposerFocused(true),
+      onBlur: () => setIsComposerFocused(false),
+    },
+    scrollProps: {
+      onContentSizeChange: handleContentSizeChange,
+      onScrollBeginDrag: () => setExpiredId(linkedCommentId),
+    },
+  };
+}
