@@ -15,6 +15,7 @@ const uploadColumns = `id, workspace_id AS workspaceId, state, path, name, mime,
   height, created_at AS createdAt, failure_reason AS failureReason`;
 
 export const isUnsentSql = "state IN ('registered', 'queued', 'failed')";
+export const isWaitingSql = "state IN ('registered', 'queued')";
 const isInDraftSql = 'SELECT 1 FROM drafts WHERE instr(drafts.data, uploads.id)';
 
 /** Returns the live query topic of one attachment's files on this device. */
@@ -141,4 +142,14 @@ export function listUnsentUploads(reader, workspaceId = null) {
      WHERE ${isUnsentSql} AND workspace_id = coalesce(?, workspace_id) ORDER BY rowid`,
     [workspaceId],
   );
+}
+
+/** Returns a Map from workspace id to `{ waitingCount, failedCount }`. */
+export async function countUploadsByWorkspace(reader) {
+  const counts = await reader.getAll(
+    `SELECT workspace_id AS workspaceId, sum(${isWaitingSql}) AS waitingCount,
+       sum(state = 'failed') AS failedCount
+     FROM uploads GROUP BY workspace_id`,
+  );
+  return new Map(counts.map(({ workspaceId, ...count }) => [workspaceId, count]));
 }

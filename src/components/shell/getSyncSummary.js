@@ -1,9 +1,16 @@
 import { formatCount } from '../format/formatCount.js';
 
+/** Returns "3 changes", or "2 files" once only uploads are left, or '' when nothing waits. */
+export function describeWaitingWork({ pendingCount, uploadCount }) {
+  if (pendingCount > 0) return formatCount(pendingCount, 'change');
+  return uploadCount > 0 ? formatCount(uploadCount, 'file') : '';
+}
+
 /** Reduces the result of `useSyncStatus` to its most urgent fact: `{text, icon, color}`. */
-export function getSyncSummary({ connection, pendingCount, failedCount, lastSyncedAt }) {
-  const waitingText = `${formatCount(pendingCount, 'change')} waiting`;
-  const appendWaiting = (text) => (pendingCount > 0 ? `${text} · ${waitingText}` : text);
+export function getSyncSummary(status) {
+  const { connection, failedCount, lastSyncedAt } = status;
+  const waitingWork = describeWaitingWork(status);
+  const appendWaiting = (text) => (waitingWork ? `${text} · ${waitingWork} waiting` : text);
 
   if (connection === 'expired') {
     return { text: appendWaiting('Sign in to sync'), icon: 'lock-outline', color: 'warning' };
@@ -26,9 +33,7 @@ export function getSyncSummary({ connection, pendingCount, failedCount, lastSync
 
   const inProgress = { icon: 'cloud-sync-outline', color: 'textSecondary' };
   if (connection === 'connecting') return { ...inProgress, text: appendWaiting('Connecting') };
-  if (pendingCount > 0) {
-    return { ...inProgress, text: `Sending ${formatCount(pendingCount, 'change')}` };
-  }
+  if (waitingWork) return { ...inProgress, text: `Sending ${waitingWork}` };
   if (lastSyncedAt === null) return { ...inProgress, text: 'Downloading' };
   return { text: 'Up to date', icon: 'cloud-check-outline', color: 'success' };
 }

@@ -11,9 +11,36 @@ const actionTitles = {
   restore: (noun) => `Restoring ${noun}`,
 };
 
+const messageTitles = {
+  'message.create': (noun) => `Your ${noun}`,
+  'message.update': (noun) => `Edit to your ${noun}`,
+  'message.delete': (noun) => `Deleting your ${noun}`,
+  'reaction.add': (noun, emoji) => `Your ${emoji} on a ${noun}`,
+  'reaction.remove': (noun, emoji) => `Removing your ${emoji} from a ${noun}`,
+};
+
+function getMessageTitle({ itemType, itemData, recordName, messages }) {
+  const title = messageTitles[itemType](messages[0].rowId ? 'comment' : 'message', itemData?.emoji);
+  return recordName ? `${recordName} · ${title}` : title;
+}
+
+/** Returns `{ label, text }` for each message or comment that the change holds or concerns. */
+export function listMessageTexts({ messages }) {
+  return messages
+    .map(({ rowId, text, attachmentCount }) => ({
+      label: rowId ? 'Comment' : 'Message',
+      text: [text, attachmentCount > 0 && formatCount(attachmentCount, 'attachment')]
+        .filter(Boolean)
+        .join('\n'),
+    }))
+    .filter(({ text }) => text !== '');
+}
+
 /** Names the change, such as "North depot · Notes" or "New table “Visits”". */
-export function getChangeTitle({ itemType, recordType, recordName, values }) {
-  if (itemType === 'value.set') {
+export function getChangeTitle(change) {
+  const { itemType, recordType, recordName, values } = change;
+  if (recordType === 'message') return getMessageTitle(change);
+  if (itemType.startsWith('value.')) {
     return [recordName, values[0].field?.name].filter(Boolean).join(' · ') || 'Value';
   }
   const title = actionTitles[itemType.split('.')[1]](recordType);
@@ -21,9 +48,10 @@ export function getChangeTitle({ itemType, recordType, recordName, values }) {
 }
 
 /** Returns the path to the record, such as "Site visits › Visits", or '' when it has none. */
-export function getChangeLocation({ recordType, workspaceName, tableName }) {
+export function getChangeLocation({ recordType, workspaceName, tableName, messages }) {
   if (recordType === 'workspace') return '';
-  return [workspaceName, tableName].filter(Boolean).join(' › ');
+  const isChatMessage = recordType === 'message' && !messages[0].rowId;
+  return [workspaceName, isChatMessage ? 'Chat' : tableName].filter(Boolean).join(' › ');
 }
 
 /** Returns the reason, with the name of the other author for a value that lost a conflict. */

@@ -4,6 +4,7 @@ import {
   getChangeTitle,
   getRetryProblem,
   listChangedProperties,
+  listMessageTexts,
 } from './describeFailedChange.js';
 
 function createChange(itemType, overrides) {
@@ -70,4 +71,22 @@ test('refuses Retry when the role cannot restore the deleted table', () => {
   const change = createChange('value.set', { restoreItems, canRestore: false });
 
   expect(getRetryProblem(change)).toMatch('Your role can’t restore the table');
+});
+
+test.each([
+  ['message.create', { rowId: null }, null, 'Your message'],
+  ['message.update', { rowId: 'r1' }, 'Depot', 'Depot · Edit to your comment'],
+  ['reaction.add', { rowId: null }, null, 'Your 👍 on a message'],
+])('names a failed %s', (itemType, message, recordName, expectedTitle) => {
+  const overrides = { recordType: 'message', itemData: { emoji: '👍' }, messages: [message] };
+
+  expect(getChangeTitle(createChange(itemType, { ...overrides, recordName }))).toBe(expectedTitle);
+});
+
+test('shows the text and attachments of a failed comment', () => {
+  const messages = [{ rowId: 'r1', text: 'Pump replaced', attachmentCount: 2 }];
+
+  expect(listMessageTexts({ messages })).toEqual([
+    { label: 'Comment', text: 'Pump replaced\n2 attachments' },
+  ]);
 });

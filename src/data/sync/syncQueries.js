@@ -1,11 +1,12 @@
 import { getPullStates } from '../../database/pullStates.js';
 import { isSaveSql } from '../../database/queues.js';
 import { listStructureRecords } from '../../database/structure.js';
-import { isUnsentSql } from '../../database/uploads.js';
+import { isWaitingSql } from '../../database/uploads.js';
 
 /**
  * Counts the work that exists only on this device. `pendingCount` counts saves, of which
- * `messageCount` are new messages.
+ * `messageCount` are new messages. `uploadCount` files are waiting, and `failedCount` counts both
+ * failed changes and failed uploads.
  */
 export async function countUnsentWork(reader, workspaceId = null) {
   const counts = await reader.getFirst(
@@ -17,9 +18,11 @@ export async function countUnsentWork(reader, workspaceId = null) {
         WHERE queue = 'messages' AND is_acknowledged = 0 AND items ->> '$[0].type' = 'message.create'
           AND workspace_id = coalesce(?1, workspace_id)) AS messageCount,
        (SELECT count(*) FROM failed_entries
-        WHERE workspace_id = coalesce(?1, workspace_id)) AS failedCount,
+        WHERE workspace_id = coalesce(?1, workspace_id)) +
        (SELECT count(*) FROM uploads
-        WHERE ${isUnsentSql} AND workspace_id = coalesce(?1, workspace_id)) AS uploadCount,
+        WHERE state = 'failed' AND workspace_id = coalesce(?1, workspace_id)) AS failedCount,
+       (SELECT count(*) FROM uploads
+        WHERE ${isWaitingSql} AND workspace_id = coalesce(?1, workspace_id)) AS uploadCount,
        (SELECT count(*) FROM drafts WHERE workspace_id = coalesce(?1, workspace_id)) AS draftCount`,
     [workspaceId],
   );

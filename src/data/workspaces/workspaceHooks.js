@@ -13,6 +13,7 @@ export function useWorkspaceSummaries() {
       'messages',
       'readMarkers',
       'messageOutbox',
+      'uploads',
     ],
     read: listWorkspaceSummaries,
   });

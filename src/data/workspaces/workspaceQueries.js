@@ -4,6 +4,7 @@ import { countPendingSavesByWorkspace } from '../../database/outbox.js';
 import { getPullState, getPullStates } from '../../database/pullStates.js';
 import { getRows } from '../../database/rows.js';
 import { getStructureRecord, listStructureRecords } from '../../database/structure.js';
+import { countUploadsByWorkspace } from '../../database/uploads.js';
 import { findMemberName, formatMessageText } from '../chat/messageText.js';
 import { getLatestMessages, getUnreadCounts } from '../chat/readStateQueries.js';
 import { getRowTitle, toRowView } from '../rows/rowView.js';
@@ -32,6 +33,7 @@ export async function listWorkspaceSummaries(reader) {
   const pullStates = await getPullStates(reader);
   const pendingCounts = await countPendingSavesByWorkspace(reader);
   const failedCounts = await countFailedEntriesByWorkspace(reader);
+  const uploadCounts = await countUploadsByWorkspace(reader);
   const latestRows = await getLatestRows(reader);
   const workspaceIds = workspaces.map((workspace) => workspace.id);
   const unreadCounts = await getUnreadCounts(reader, workspaceIds);
@@ -50,7 +52,8 @@ export async function listWorkspaceSummaries(reader) {
         tableCount: tables.get(id)?.length ?? 0,
         members: workspaceMembers.filter((member) => member.status === 'active'),
         pendingCount: pendingCounts.get(id) ?? 0,
-        failedCount: failedCounts.get(id) ?? 0,
+        uploadCount: uploadCounts.get(id)?.waitingCount ?? 0,
+        failedCount: (failedCounts.get(id) ?? 0) + (uploadCounts.get(id)?.failedCount ?? 0),
         lastActivity: isTableLive ? describeActivity(latestRow, workspaceMembers) : null,
         unreadCount: unreadCounts.get(id).unreadCount,
         mentionCount: unreadCounts.get(id).mentionCount,

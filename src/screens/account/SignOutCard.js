@@ -44,7 +44,7 @@ export function SignOutCard({ email }) {
   const showToast = useToast();
   const status = useSyncStatus();
   const { run, isRunning } = useSignOut();
-  const { totalCount, pendingCount, failedCount } = status;
+  const { totalCount, draftCount } = status;
 
   async function signOut() {
     const options = await confirmSignOut(confirm, { totalCount, email });
@@ -69,7 +69,7 @@ export function SignOutCard({ email }) {
           icon="clock-outline"
           title={formatCount(totalCount, 'unsent change')}
           message={describeUnsentWork(status)}
-          actions={pendingCount + failedCount > 0 ? [reviewAction] : []}
+          actions={totalCount > draftCount ? [reviewAction] : []}
         />
       )}
       <Button

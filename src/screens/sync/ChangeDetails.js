@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import {
   getChangeContents,
   listChangedProperties,
+  listMessageTexts,
 } from '../../components/sync/describeFailedChange.js';
 import { AppText, Button } from '../../components/ui/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
@@ -39,10 +40,12 @@ function listDetails(change, getColorName) {
   const contents = getChangeContents(change);
   return [
     ...values.map(({ field, data }) => ({ label: field?.name ?? 'Value', field, data })),
-    ...listChangedProperties(change, getColorName).map(({ label, text }) => ({
-      label,
-      data: text,
-    })),
+    ...[...listChangedProperties(change, getColorName), ...listMessageTexts(change)].map(
+      ({ label, text }) => ({
+        label,
+        data: text,
+      }),
+    ),
     ...(contents ? [{ label: 'Contains', data: contents }] : []),
   ];
 }

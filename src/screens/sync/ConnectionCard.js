@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { AppText, Button, Card, IconTile } from '../../components/ui/index.js';
 import { createStyles, useLayout } from '../../theme/index.js';
 import { describeSyncState } from './describeSyncState.js';
+import { describeUploads } from './describeUploads.js';
 
-function Counter({ count, singular, plural, color }) {
+function Counter({ count, label, color }) {
   const styles = useStyles();
-  const label = count === 1 ? singular : plural;
   return (
     <View accessible accessibilityLabel={`${count} ${label}`} style={styles.counter}>
       <AppText variant="title" color={color} isTabular>
@@ -19,9 +19,10 @@ function Counter({ count, singular, plural, color }) {
   );
 }
 
-export function ConnectionCard({ status, isDownloading }) {
+export function ConnectionCard({ status, waitingUploads, isDownloading }) {
   const styles = useStyles();
   const { isMedium } = useLayout();
+  const { pendingCount, failedCount } = status;
   const { icon, color, title, message } = describeSyncState(status, { isDownloading });
 
   return (
@@ -39,13 +40,19 @@ export function ConnectionCard({ status, isDownloading }) {
           </View>
         </View>
         <View style={[styles.counters, isMedium && styles.fill]}>
-          <Counter count={status.pendingCount} singular="change waiting" plural="changes waiting" />
           <Counter
-            count={status.failedCount}
-            singular="needs attention"
-            plural="need attention"
-            color={status.failedCount > 0 ? 'error' : 'text'}
+            count={pendingCount}
+            label={pendingCount === 1 ? 'change waiting' : 'changes waiting'}
           />
+          {waitingUploads.length > 0 ? (
+            <Counter count={waitingUploads.length} label={describeUploads(waitingUploads)} />
+          ) : (
+            <Counter
+              count={failedCount}
+              label={failedCount === 1 ? 'needs attention' : 'need attention'}
+              color={failedCount > 0 ? 'error' : 'text'}
+            />
+          )}
         </View>
       </View>
       {status.connection === 'expired' && (

@@ -11,10 +11,21 @@ import { useFailedChangeActions } from '../../components/sync/useFailedChangeAct
 import { AppText, Button, Card, IconButton } from '../../components/ui/index.js';
 import { createStyles, useLayout } from '../../theme/index.js';
 import { ChangeDetails } from './ChangeDetails.js';
+import { FailureReason } from './FailureReason.js';
 import { hasTextToCopy, useCopyChange } from './useCopyChange.js';
 
-function openRow({ workspaceId, recordId }) {
-  router.push(`/workspaces/${workspaceId}/rows/${recordId}`);
+/** Returns `{ label, path }` of the screen that shows the change, or null when there is none. */
+function getChangeLink(change) {
+  const { workspaceId, recordType, recordId, messages, isRecordAvailable } = change;
+  const workspacePath = `/workspaces/${workspaceId}`;
+  const isMessage = recordType === 'message';
+  if (isMessage && !messages[0].rowId) {
+    const path = `${workspacePath}/chat?messageId=${recordId}`;
+    return change.isWorkspaceAvailable ? { label: 'Open chat', path } : null;
+  }
+  if (!isRecordAvailable || (!isMessage && recordType !== 'row')) return null;
+  const rowPath = isMessage ? `${messages[0].rowId}?commentId=${recordId}` : recordId;
+  return { label: 'Open row', path: `${workspacePath}/rows/${rowPath}` };
 }
 
 export const FailedChangeCard = memo(function FailedChangeCard({ change, isSyncing }) {
@@ -25,6 +36,7 @@ export const FailedChangeCard = memo(function FailedChangeCard({ change, isSynci
   const title = getChangeTitle(change);
   const location = getChangeLocation(change);
   const retryProblem = getRetryProblem(change);
+  const link = getChangeLink(change);
   const canCopy = hasTextToCopy(change);
   // Retry can offer to restore the row only after the pull that follows the refusal.
   const isAwaitingDeletion = isSyncing && change.code === 'row_deleted' && change.isRecordAvailable;
@@ -51,21 +63,16 @@ export const FailedChangeCard = memo(function FailedChangeCard({ change, isSynci
               onPress={() => copyChange(change)}
             />
           )}
-          {change.recordType === 'row' && change.isRecordAvailable && (
+          {link && (
             <IconButton
               icon="chevron-right"
-              accessibilityLabel="Open row"
-              onPress={() => openRow(change)}
+              accessibilityLabel={link.label}
+              onPress={() => router.push(link.path)}
             />
           )}
         </View>
       </View>
-      <View style={styles.reason}>
-        <View style={styles.dot} />
-        <AppText variant="secondaryStrong" color="error" style={styles.fill}>
-          {getChangeReason(change)}
-        </AppText>
-      </View>
+      <FailureReason reason={getChangeReason(change)} />
       <ChangeDetails key={change.id} change={change} />
       {retryProblem && (
         <AppText variant="secondary" color="textSecondary">
@@ -101,18 +108,11 @@ export const FailedChangeCard = memo(function FailedChangeCard({ change, isSynci
   );
 });
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
   card: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   shortcuts: { flexDirection: 'row', marginVertical: -spacing.xs, marginRight: -spacing.sm },
   fill: { flex: 1 },
-  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
-  dot: {
-    width: spacing.sm,
-    height: spacing.sm,
-    borderRadius: radii.round,
-    backgroundColor: colors.error,
-  },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { minWidth: sizes.touchTarget * 3 },
 }));

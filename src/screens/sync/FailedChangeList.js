@@ -8,6 +8,7 @@ import { useFailedChanges } from '../../data/sync/syncHooks.js';
 import { createStyles, useLayout } from '../../theme/index.js';
 import { FailedChangeCard } from './FailedChangeCard.js';
 import { FailedChangesHeader } from './FailedChangesHeader.js';
+import { FailedUploadCard } from './FailedUploadCard.js';
 
 const pageSize = 50;
 
@@ -24,20 +25,22 @@ function Placeholder({ query: { error, isPending, refetch } }) {
   );
 }
 
-/** Lists the failed changes, a page at a time. `header` scrolls with them. */
-export function FailedChangeList({ failedCount, isSyncing, header }) {
+/** Lists `failedUploads`, then the failed changes a page at a time. `header` scrolls with them. */
+export function FailedChangeList({ failedCount, failedUploads, isSyncing, header }) {
   const styles = useStyles();
   const { gap } = useLayout();
   const bottomInset = useBottomInset();
   const [limit, setLimit] = useState(pageSize);
   const query = useFailedChanges(limit);
   const changes = query.data ?? [];
+  const items = [...failedUploads, ...changes];
+  const isUpload = (item) => failedUploads.includes(item);
 
   function loadNextPage() {
     if (changes.length === limit) setLimit(limit + pageSize);
   }
 
-  if (changes.length === 0 && !header) {
+  if (items.length === 0 && !header) {
     return (
       <Card style={styles.fill}>
         <Placeholder query={query} />
@@ -47,11 +50,16 @@ export function FailedChangeList({ failedCount, isSyncing, header }) {
 
   return (
     <FlashList
-      data={changes}
-      keyExtractor={(change) => String(change.id)}
+      data={items}
+      keyExtractor={(item) => String(item.id)}
+      getItemType={(item) => (isUpload(item) ? 'upload' : 'change')}
       renderItem={({ item }) => (
         <View style={{ paddingBottom: gap }}>
-          <FailedChangeCard change={item} isSyncing={isSyncing} />
+          {isUpload(item) ? (
+            <FailedUploadCard upload={item} />
+          ) : (
+            <FailedChangeCard change={item} isSyncing={isSyncing} />
+          )}
         </View>
       )}
       onEndReached={loadNextPage}
@@ -63,8 +71,14 @@ export function FailedChangeList({ failedCount, isSyncing, header }) {
       ListHeaderComponent={
         <View style={{ gap, paddingBottom: gap }}>
           {header}
-          {changes.length > 0 && (
-            <FailedChangesHeader failedCount={failedCount} lastId={changes[0].id} />
+          {items.length > 0 && (
+            <FailedChangesHeader
+              failedCount={failedCount}
+              selection={{
+                lastId: changes[0]?.id ?? 0,
+                attachmentIds: failedUploads.map(({ id }) => id),
+              }}
+            />
           )}
         </View>
       }

@@ -9,10 +9,7 @@ import {
   useToast,
 } from '../../components/ui/index.js';
 import { useCommand } from '../../data/runtime/useCommand.js';
-import {
-  discardAllFailedChanges,
-  retryAllFailedChanges,
-} from '../../data/sync/bulkFailedChangeCommands.js';
+import { discardFailedWork, retryFailedWork } from '../../data/sync/failedWorkCommands.js';
 import { createStyles, useLayout } from '../../theme/index.js';
 
 function describeRetry({ retriedCount, skippedCount }) {
@@ -24,13 +21,13 @@ function describeRetry({ retriedCount, skippedCount }) {
   return sentences.filter(Boolean).join(' ');
 }
 
-function BulkActions({ failedCount, lastId }) {
+function BulkActions({ failedCount, selection }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const confirm = useConfirm();
   const showToast = useToast();
-  const retryCommand = useCommand(retryAllFailedChanges);
-  const discardCommand = useCommand(discardAllFailedChanges);
+  const retryCommand = useCommand(retryFailedWork);
+  const discardCommand = useCommand(discardFailedWork);
   const changeCount = formatCount(failedCount, 'change');
 
   async function retryAll() {
@@ -40,7 +37,7 @@ function BulkActions({ failedCount, lastId }) {
       confirmLabel: 'Retry all',
     });
     if (!isConfirmed) return;
-    const { isOk, result, errorMessage } = await retryCommand.run({ lastId });
+    const { isOk, result, errorMessage } = await retryCommand.run(selection);
     if (isOk) showToast(describeRetry(result));
     else showToast(errorMessage, { tone: 'error' });
   }
@@ -53,7 +50,7 @@ function BulkActions({ failedCount, lastId }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const { isOk, errorMessage } = await discardCommand.run({ lastId });
+    const { isOk, errorMessage } = await discardCommand.run(selection);
     if (isOk) showToast(`${changeCount} discarded`);
     else showToast(errorMessage, { tone: 'error' });
   }
@@ -84,13 +81,13 @@ function BulkActions({ failedCount, lastId }) {
   );
 }
 
-/** `lastId` is the id of the newest failed change on screen. */
-export function FailedChangesHeader({ failedCount, lastId }) {
+/** `selection` is the parameter of the bulk commands, for what is on screen. */
+export function FailedChangesHeader({ failedCount, selection }) {
   const styles = useStyles();
   return (
     <SectionHeader
       title={`Needs attention · ${failedCount.toLocaleString()}`}
-      action={failedCount > 1 && <BulkActions failedCount={failedCount} lastId={lastId} />}
+      action={failedCount > 1 && <BulkActions failedCount={failedCount} selection={selection} />}
       style={styles.header}
     />
   );

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useTimeContext } from '../../components/format/useTimeContext.js';
 import { MainScaffold } from '../../components/shell/MainScaffold.js';
 import { Button, IconButton } from '../../components/ui/index.js';
+import { useUploads } from '../../data/attachments/attachmentHooks.js';
 import { useDownloads, useSyncNow, useSyncStatus } from '../../data/sync/syncHooks.js';
 import { createStyles, useLayout, useTheme } from '../../theme/index.js';
 import { ConnectionCard } from './ConnectionCard.js';
@@ -27,12 +28,19 @@ export function SyncScreen() {
   const timeContext = useTimeContext();
   const status = useSyncStatus();
   const { data: downloads = [] } = useDownloads();
+  const { data: uploads = [] } = useUploads();
+  const failedUploads = uploads.filter(({ state }) => state === 'failed');
+  const waitingUploads = uploads.filter(({ state }) => state !== 'failed');
   const { connection, failedCount, isSyncing, lastSyncedAt } = status;
 
   // In one column, failed changes come before the workspaces that have nothing to report.
   const overview = (
     <>
-      <ConnectionCard status={status} isDownloading={downloads.length > 0} />
+      <ConnectionCard
+        status={status}
+        waitingUploads={waitingUploads}
+        isDownloading={downloads.length > 0}
+      />
       <WorkspaceProgressCard
         downloads={downloads}
         isOnline={connection === 'online'}
@@ -58,6 +66,7 @@ export function SyncScreen() {
         <View style={styles.fill}>
           <FailedChangeList
             failedCount={failedCount}
+            failedUploads={failedUploads}
             isSyncing={isSyncing}
             header={!isWide && overview}
           />

@@ -11,18 +11,19 @@ function describeDownload({ downloadedRowCount, totalRowCount }, isOnline) {
   return isOnline ? `Downloading · ${counts}` : `Paused · ${counts}`;
 }
 
-function describeUnsentChanges({ pendingCount, failedCount }) {
+function describeUnsentChanges({ pendingCount, uploadCount, failedCount }) {
   const parts = [
     pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting`,
+    uploadCount > 0 && `${formatCount(uploadCount, 'file')} waiting`,
     failedCount > 0 && `${failedCount.toLocaleString()} not synced`,
   ];
   return parts.filter(Boolean).join(' · ');
 }
 
-function StateIcon({ workspace: { pendingCount, failedCount }, download, isOnline }) {
+function StateIcon({ workspace: { pendingCount, uploadCount, failedCount }, download, isOnline }) {
   if (download) return isOnline ? <Spinner /> : <Icon name="cloud-download-outline" />;
   if (failedCount > 0) return <Icon name="alert-circle-outline" color="error" />;
-  if (pendingCount > 0) return <Icon name="clock-outline" color="warning" />;
+  if (pendingCount + uploadCount > 0) return <Icon name="clock-outline" color="warning" />;
   return <Icon name="check-circle-outline" color="success" />;
 }
 

@@ -1,13 +1,13 @@
 import { accentColors } from '@fieldstone/domain';
 import { differenceInCalendarDays } from 'date-fns';
-import { formatRecentTime } from '../../components/format/formatRecentTime.js';
+import { formatClockTime, formatRecentTime } from '../../components/format/formatRecentTime.js';
 
 const [blue, teal, orange, rose] = accentColors;
 const savedHere = 'Your work is saved on this device.';
 
 /** Returns the `{ icon, color, title, message }` that sum up the result of `useSyncStatus`. */
 export function describeSyncState(status, { isDownloading }) {
-  const { connection, errorMessage, pendingCount, failedCount, lastSyncedAt } = status;
+  const { connection, errorMessage, pendingCount, uploadCount, failedCount, lastSyncedAt } = status;
   const createState = (icon, color, title, message) => ({ icon, color, title, message });
 
   if (connection === 'expired') {
@@ -27,6 +27,9 @@ export function describeSyncState(status, { isDownloading }) {
   if (pendingCount > 0) {
     return createState('cloud-upload-outline', blue, 'Sending your changes', savedHere);
   }
+  if (uploadCount > 0) {
+    return createState('cloud-upload-outline', blue, 'Uploading your files', savedHere);
+  }
   if (isDownloading || !lastSyncedAt) {
     const message = 'You can keep working meanwhile.';
     return createState('cloud-download-outline', blue, 'Downloading', message);
@@ -44,6 +47,6 @@ export function describeLastSync(lastSyncedAt, timeContext) {
   if (!lastSyncedAt) return 'Not synced yet';
   const dayCount = differenceInCalendarDays(timeContext.now, lastSyncedAt);
   const day = ['today', 'yesterday'][Math.max(dayCount, 0)];
-  const time = formatRecentTime(lastSyncedAt, { ...timeContext, now: lastSyncedAt });
+  const time = formatClockTime(lastSyncedAt, timeContext);
   return `Last synced ${day ?? formatRecentTime(lastSyncedAt, timeContext)} at ${time}`;
 }

@@ -10,6 +10,7 @@ const syncedStatus = {
 test.each([
   [{}, 'Everything is synced'],
   [{ pendingCount: 1 }, 'Sending your changes'],
+  [{ uploadCount: 1 }, 'Uploading your files'],
   [{ failedCount: 2 }, 'Some changes didn’t sync'],
   [{ lastSyncedAt: null }, 'Downloading'],
   [{ connection: 'offline', failedCount: 2 }, 'You’re offline'],

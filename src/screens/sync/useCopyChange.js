@@ -5,7 +5,8 @@ import { useValueFormatter } from '../../components/values/formatValue.js';
 import { useCommand } from '../../data/runtime/useCommand.js';
 import { readFailedRows } from '../../data/sync/failedRows.js';
 
-export function hasTextToCopy({ recordType, values, contents }) {
+export function hasTextToCopy({ recordType, values, contents, messages }) {
+  if (messages.some(({ text }) => text !== '')) return true;
   if (recordType !== 'row') return contents.valueCount > 0;
   return values.some(({ data }) => !isEmptyValue(data));
 }
@@ -25,8 +26,10 @@ export function useCopyChange() {
 
   async function getChangeText(session, change) {
     if (change.fieldId) return formatData(change.values[0]);
-    if (change.recordType === 'row') return formatRow(change.values);
-    return (await readFailedRows(session, change)).map(formatRow).join('\n\n');
+    const rows =
+      change.recordType === 'row' ? [change.values] : await readFailedRows(session, change);
+    const texts = [...rows.map(formatRow), ...change.messages.map(({ text }) => text)];
+    return texts.filter(Boolean).join('\n\n');
   }
 
   const { run } = useCommand(async (session, change) =>

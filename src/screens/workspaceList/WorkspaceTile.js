@@ -12,6 +12,7 @@ import {
   Icon,
   Pill,
 } from '../../components/ui/index.js';
+import { describeWaitingWork } from '../../components/shell/getSyncSummary.js';
 import { WorkspaceIcon } from '../../components/workspaces/WorkspaceIcon.js';
 import { getMemberName } from '../../data/members/memberQueries.js';
 import { createStyles, useLayout } from '../../theme/index.js';
@@ -19,8 +20,9 @@ import { describeActivity, describeUnread, describeWorkspace } from './workspace
 
 const getActivityColor = ({ unreadCount }) => (unreadCount > 0 ? 'text' : 'textSecondary');
 
-function SyncPills({ workspace: { pendingCount, failedCount }, isShort }) {
+function SyncPills({ workspace: { pendingCount, uploadCount, failedCount }, isShort }) {
   const styles = useStyles();
+  const waitingCount = pendingCount || uploadCount;
   const getLabel = (count, word) => {
     if (!isShort) return `${count.toLocaleString()} ${word}`;
     return count > 99 ? '99+' : String(count);
@@ -30,8 +32,8 @@ function SyncPills({ workspace: { pendingCount, failedCount }, isShort }) {
       {failedCount > 0 && (
         <Pill tone="error" icon="alert-circle-outline" label={getLabel(failedCount, 'failed')} />
       )}
-      {pendingCount > 0 && (
-        <Pill tone="warning" icon="clock-outline" label={getLabel(pendingCount, 'waiting')} />
+      {waitingCount > 0 && (
+        <Pill tone="warning" icon="clock-outline" label={getLabel(waitingCount, 'waiting')} />
       )}
     </View>
   );
@@ -120,7 +122,8 @@ function Tile({ workspace, user, timeContext, actions }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const activity = describeActivity(workspace, user.id);
-  const { pendingCount, failedCount } = workspace;
+  const { failedCount } = workspace;
+  const waitingWork = describeWaitingWork(workspace);
   const cardProps = {
     accessibilityLabel: [
       workspace.name,
@@ -128,7 +131,7 @@ function Tile({ workspace, user, timeContext, actions }) {
       describeUnread(workspace),
       activity.text,
       failedCount > 0 && `${formatCount(failedCount, 'change')} failed`,
-      pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting`,
+      waitingWork && `${waitingWork} waiting`,
     ]
       .filter(Boolean)
       .join(', '),
