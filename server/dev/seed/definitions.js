@@ -27,6 +27,8 @@ const defineField = (type, name, { required = false, ...options } = {}) => ({
 export const defineText = (name, options) => defineField('text', name, options);
 export const defineNumber = (name, options) => defineField('number', name, options);
 export const defineDate = (name, options) => defineField('date', name, options);
+/** Rows name the files of the workspace's messages. */
+export const defineFile = (name) => defineField('file', name);
 export const defineCheckbox = (name) => defineField('checkbox', name);
 
 /** `colorsByLabel` lists the choices. Rows name a choice by its label. */

@@ -9,7 +9,7 @@ import { expenses } from './expenses.js';
 import { harborLogistics } from './harborLogistics.js';
 import { openDay } from './openDay.js';
 import { organization, people } from './people.js';
-import { uploadSeedFile } from './seedFiles.js';
+import { seedAttachments, uploadSeedFile } from './seedFiles.js';
 import { seedMessages } from './seedMessages.js';
 import { siteVisits } from './siteVisits.js';
 import { writeSeedItems } from './writeSeedItems.js';
@@ -35,7 +35,8 @@ function createTableItems(workspace, table, position) {
   ];
 }
 
-function toData(field, value) {
+function toData(workspace, field, value) {
+  if (field.type === 'file') return value.map((name) => getSeedId(workspace.name, name));
   if (field.type !== 'list') return value;
   const getChoiceId = (label) => getSeedId(field.name, label);
   return field.options.multiple ? value.map(getChoiceId) : getChoiceId(value);
@@ -53,7 +54,7 @@ function createRowItems(workspace, table, rowIndex) {
     const value = table.rows[rowIndex][fieldIndex];
     if (value === null) return [];
     const fieldId = getId(field.name);
-    return { type: 'value.set', rowId, fieldId, data: toData(field, value), updatedAt };
+    return { type: 'value.set', rowId, fieldId, data: toData(workspace, field, value), updatedAt };
   });
   return [{ type: 'row.create', id: rowId, data: { tableId: getId(), createdAt } }, ...valueItems];
 }
@@ -90,6 +91,7 @@ async function seedWorkspace(seeder, workspace) {
     const membership = { workspaceId, email: user.email, role, invitedBy: creator.id };
     await addMember(seeder.transaction, membership);
   }
+  await seedAttachments(seeder, workspace);
 
   const authors = [...invitees, members[0]].filter(({ role }) => canWriteRows(role));
   for (const [authorIndex, { user }] of authors.entries()) {

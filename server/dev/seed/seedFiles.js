@@ -4,14 +4,20 @@ import { fileNames, withStagingDirectory } from '../../src/attachments/storage.j
 import { authorizeUpload, completeUpload } from '../../src/attachments/upload.js';
 import { getSeedId } from './definitions.js';
 import { fileGenerators } from './files/index.js';
+import { writeSeedItems } from './writeSeedItems.js';
 
-/** Returns the items that create the named files, and adds the files to `seeder.uploads`. */
-export function createFileItems(seeder, { workspace, user, names }) {
-  return names.map((name) => {
-    const id = getSeedId(workspace.name, name);
-    seeder.uploads.push({ user, fields: { id, workspaceId: getSeedId(workspace.name), name } });
-    return { type: 'attachment.create', id, data: { name, mime: '', bytes: 0 } };
-  });
+/** Creates the records of the files in a workspace's messages, and lists them in `seeder.uploads`. */
+export async function seedAttachments(seeder, workspace) {
+  const workspaceId = getSeedId(workspace.name);
+  for (const { author, files = [] } of workspace.messages) {
+    const user = seeder.users[author];
+    const items = files.map((name) => {
+      const id = getSeedId(workspace.name, name);
+      seeder.uploads.push({ user, fields: { id, workspaceId, name } });
+      return { type: 'attachment.create', id, data: { name, mime: '', bytes: 0 } };
+    });
+    await writeSeedItems(seeder, { workspaceId, user, items });
+  }
 }
 
 /** Stores a file as an upload does. Its record must be committed. */

@@ -1,6 +1,5 @@
 import { formatMentionToken } from '@fieldstone/domain';
 import { getSeedId } from './definitions.js';
-import { createFileItems } from './seedFiles.js';
 import { writeSeedItems } from './writeSeedItems.js';
 
 const mentionPattern = /@(\w+)/g;
@@ -41,12 +40,11 @@ async function backdateMessage(
 }
 
 async function seedMessage(seeder, workspace, message) {
-  const { author, files: names = [], reactions = {} } = message;
+  const { author, reactions = {} } = message;
   const workspaceId = getSeedId(workspace.name);
   const user = seeder.users[author];
   const item = createMessageItem(seeder, workspace, message);
-  const items = [...createFileItems(seeder, { workspace, user, names }), item];
-  await writeSeedItems(seeder, { workspaceId, user, items });
+  await writeSeedItems(seeder, { workspaceId, user, items: [item] });
 
   for (const [emoji, keys] of Object.entries(reactions)) {
     const items = [{ type: 'reaction.add', id: item.id, data: { emoji } }];

@@ -3,6 +3,7 @@ import {
   colors,
   defineCheckbox,
   defineDate,
+  defineFile,
   defineList,
   defineNumber,
   defineStatus,
@@ -49,6 +50,14 @@ const currentVisits = [
   ['Open', 7, null],
 ];
 
+const photosByVisitIndex = {
+  0: ['Solar panels.jpg', 'Pressure gauge.jpg', 'North depot.jpg'],
+  1: ['East Quay.jpg'],
+  2: ['Switchboard.jpg'],
+  3: ['Inlet valve.jpg'],
+  9: ['Hilltop reservoir.jpg'],
+};
+
 const pastNotes = [
   'All checks passed.',
   null,
@@ -86,6 +95,7 @@ function createVisit(index) {
     pickItem(workTypes, index),
     status === 'Blocked' || index % 9 === 0,
     notes,
+    photosByVisitIndex[index] ?? null,
   ];
 }
 
@@ -142,6 +152,7 @@ export const siteVisits = {
         ),
         defineCheckbox('Follow-up needed'),
         defineText('Notes', { multiline: true }),
+        defineFile('Photos'),
       ],
       rows: Array.from({ length: VISIT_COUNT }, (_, index) => createVisit(index)),
     },
