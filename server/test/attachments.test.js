@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdir, utimes } from 'node:fs/promises';
+import { mkdir, rm, utimes } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { limits } from '@fieldstone/domain';
@@ -225,6 +225,23 @@ describe('download', () => {
     const { body } = await viewer.download(id).set('Range', 'bytes=6-').expect(206);
 
     expect(String(body)).toBe('6789');
+  });
+
+  test('a range beyond the end gets an error in JSON', async () => {
+    const { id } = await owner.uploadFile(workspaceId);
+
+    const { body } = await viewer.get(`/attachments/${id}`).set('Range', 'bytes=999-');
+
+    expect(body.error.code).toBe('invalid_request');
+  });
+
+  test('a file that is missing on disk gets 404 without its path', async () => {
+    const { id, objectKey } = await owner.uploadFile(workspaceId);
+    await rm(path.join(server.context.config.attachmentDirectory, objectKey), { recursive: true });
+
+    const { text } = await viewer.get(`/attachments/${id}`).expect(404);
+
+    expect(text).not.toContain(objectKey);
   });
 
   test('a removed member cannot download', async () => {

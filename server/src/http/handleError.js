@@ -7,15 +7,19 @@ const codesByStatus = {
   401: 'unauthenticated',
   404: 'not_found',
   405: 'method_not_allowed',
+  412: 'invalid_request',
   413: 'payload_too_large',
   415: 'unsupported_media_type',
+  416: 'invalid_request',
 };
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
   if (isTransientError(error)) return new ApiError('database_unavailable', { cause: error });
   const code = codesByStatus[error.status];
-  if (code) return new ApiError(code, { detail: error.message });
+  // The message of a missing file holds its path, and is marked as not for clients.
+  if (code)
+    return new ApiError(code, { detail: error.expose === false ? undefined : error.message });
   return new ApiError('internal_error', { cause: error });
 }
 
@@ -25,5 +29,6 @@ export function handleError(error, request, response, next) {
   // pino-http logs `response.err` with the request.
   if (status >= 500) response.err = cause ?? error;
   if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-  response.status(status).json({ error: { code, message, detail } });
+  // A download that fails has already set the file's type.
+  response.status(status).type('json').json({ error: { code, message, detail } });
 }
