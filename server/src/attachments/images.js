@@ -6,7 +6,6 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 const DECODE_TIMEOUT_SECONDS = 60;
-const CONCURRENT_IMAGE_COUNT = 2;
 
 /** The longest side of each rendition, in pixels. */
 export const renditionSizes = { thumbnail: 512, preview: 2048 };
@@ -22,7 +21,9 @@ const sharpMimes = [
   'image/tiff',
 ];
 
-const limitConcurrency = pLimit(CONCURRENT_IMAGE_COUNT);
+// Decoding one image at a time bounds memory. HEIC is much slower, so it has its own queue.
+const sharpQueue = pLimit(1);
+const heicQueue = pLimit(1);
 
 // Each file is decoded once, so the libvips cache would only hold memory and file descriptors.
 sharp.cache(false);
@@ -65,7 +66,8 @@ async function encodeJpeg({ filePath, mime, size }) {
  */
 export async function renderImage({ logger }, { filePath, mime, size, outputPath }) {
   if (!heicMimes.includes(mime) && !sharpMimes.includes(mime)) return null;
-  const rendition = await limitConcurrency(encodeJpeg, { filePath, mime, size }).catch((error) =>
+  const queue = heicMimes.includes(mime) ? heicQueue : sharpQueue;
+  const rendition = await queue(encodeJpeg, { filePath, mime, size }).catch((error) =>
     logger.info({ err: error, mime }, 'Image was not decoded'),
   );
   if (!rendition) return null;
