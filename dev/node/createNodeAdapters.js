@@ -71,12 +71,13 @@ function createClipboard() {
  */
 export function createNodeAdapters({
   directory,
+  documentDirectory = path.join(directory, 'documents'),
   serverUrl = '',
   platform = 'android',
   isConnected = true,
 }) {
   return {
-    ...createNodeFiles(path.join(directory, 'documents')),
+    ...createNodeFiles(documentDirectory),
     appState: createAppState(),
     clipboard: createClipboard(),
     clock: createClock(),

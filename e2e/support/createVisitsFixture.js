@@ -36,13 +36,13 @@ const visitFields = [
  * `member` is the user to sign in as, and `owner` acts from another device.
  */
 export async function createVisitsFixture(server, options = {}) {
-  const { role = 'editor', values, emailDomain = 'example.com' } = options;
+  const { role = 'editor', values, extraFields = [], emailDomain = 'example.com' } = options;
   const createUser = (displayName) =>
     createApiUser(server, { displayName, email: `user-${randomUUID()}@${emailDomain}` });
   const owner = await createUser('Marco Rossi');
   const member = await createUser('Anna Weber');
   const workspace = await owner.createWorkspace();
-  const table = await owner.createTable(workspace, { fields: visitFields });
+  const table = await owner.createTable(workspace, { fields: [...visitFields, ...extraFields] });
   const row = await owner.createRow(table, {
     Site: 'North depot',
     Status: 'open',

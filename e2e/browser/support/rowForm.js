@@ -8,8 +8,8 @@ export const getTextInput = (page, name) => page.getByRole('textbox', { name, ex
  * `device` and `page`. Options that are not the fixture's go to `openDevice`.
  */
 export async function openVisitsTable({ server, openDevice }, options = {}) {
-  const { role, values, emailDomain, ...deviceOptions } = options;
-  const fixture = await createVisitsFixture(server, { role, values, emailDomain });
+  const { role, values, extraFields, emailDomain, ...deviceOptions } = options;
+  const fixture = await createVisitsFixture(server, { role, values, extraFields, emailDomain });
   const device = await openDevice(deviceOptions);
   const { page } = device;
   await device.signIn(fixture.member);

@@ -27,11 +27,14 @@ export async function startDevice(server, { platform, timing } = {}) {
 
   const device = {
     directory,
+    /** Takes effect at the next start. */
+    documentDirectory: path.join(directory, 'documents'),
     /** The result of `createKillableAdapters` for the current run. */
     process: null,
     runtime: null,
     intercept: interceptor.intercept,
     interceptOnce: interceptor.interceptOnce,
+    holdSocketEvents: interceptor.holdSocketEvents,
 
     getState: () => device.runtime.store.getState(),
     run: (command, parameters) => command(device.runtime.getSession(), parameters),
@@ -82,7 +85,10 @@ export async function startDevice(server, { platform, timing } = {}) {
 
     async start() {
       const options = { directory, platform, serverUrl: proxy.url, isConnected: isOnline };
-      device.process = createKillableAdapters(options);
+      device.process = createKillableAdapters({
+        ...options,
+        documentDirectory: device.documentDirectory,
+      });
       const { adapters } = device.process;
       adapters.clock.setOffset(clockOffset);
       device.runtime = await createRuntime(adapters, { ...shortRetryTiming, ...timing });

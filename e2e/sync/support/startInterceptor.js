@@ -5,7 +5,8 @@ import { buffer as readBuffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
 
 /**
- * Decides the answer to one request. A string `body` is HTML; any other is JSON.
+ * Decides the answer to one request. A string `body` is HTML, a Buffer is a file or a form, and
+ * any other is JSON.
  *
  * @callback Handler
  * @param {{ method: string, path: string, url: string, body?: object }} request
@@ -15,29 +16,38 @@ import { gunzipSync } from 'node:zlib';
 
 function parseBody(bytes, headers) {
   if (bytes.length === 0) return undefined;
+  if (!headers['content-type']?.startsWith('application/json')) return bytes;
   return JSON.parse(headers['content-encoding'] === 'gzip' ? gunzipSync(bytes) : bytes);
+}
+
+function encodeBody(body) {
+  return Buffer.isBuffer(body) ? body : JSON.stringify(body);
 }
 
 async function readRequest(incoming) {
   const { method, url, headers } = incoming;
   const body = parseBody(await readBuffer(incoming), headers);
-  return { method, url, path: url.split('?')[0], authorization: headers.authorization, body };
+  const { authorization, 'content-type': contentType } = headers;
+  return { method, url, path: url.split('?')[0], authorization, contentType, body };
 }
 
-async function sendToServer(server, { method, url, authorization, body }) {
+async function sendToServer(server, { method, url, authorization, contentType, body }) {
   const headers = {
     ...(authorization && { authorization }),
-    ...(body && { 'content-type': 'application/json' }),
+    ...(body && { 'content-type': Buffer.isBuffer(body) ? contentType : 'application/json' }),
   };
   const outgoing = createRequest(server.url + url, { method, headers });
-  const [incoming] = await once(outgoing.end(JSON.stringify(body)), 'response');
-  return { status: incoming.statusCode, body: parseBody(await readBuffer(incoming), {}) };
+  const [incoming] = await once(outgoing.end(encodeBody(body)), 'response');
+  return {
+    status: incoming.statusCode,
+    body: parseBody(await readBuffer(incoming), incoming.headers),
+  };
 }
 
 function writeResponse(outgoing, { status, body }) {
   const isHtml = typeof body === 'string';
   outgoing.writeHead(status, { 'content-type': isHtml ? 'text/html' : 'application/json' });
-  outgoing.end(isHtml ? body : JSON.stringify(body));
+  outgoing.end(isHtml ? body : encodeBody(body));
 }
 
 function forwardWebSocket(server, { url, headers }, deviceSocket) {
@@ -71,7 +81,11 @@ export async function startInterceptor(server) {
     if (response) writeResponse(outgoing, response);
     else outgoing.destroy();
   });
-  httpServer.on('upgrade', (incoming, socket) => forwardWebSocket(server, incoming, socket));
+  const deviceSockets = [];
+  httpServer.on('upgrade', (incoming, socket) => {
+    deviceSockets.push(socket);
+    forwardWebSocket(server, incoming, socket);
+  });
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 
   /**
@@ -92,6 +106,13 @@ export async function startInterceptor(server) {
   return {
     url: `http://127.0.0.1:${httpServer.address().port}`,
     intercept,
+
+    /** Holds back what the server sends on the open WebSockets, and returns a function to release it. */
+    holdSocketEvents() {
+      const heldSockets = deviceSockets.filter((socket) => !socket.destroyed);
+      heldSockets.forEach((socket) => socket.cork());
+      return () => heldSockets.forEach((socket) => socket.uncork());
+    },
 
     interceptOnce(path, handler) {
       const removeHandler = intercept(path, (request, forward) => {

@@ -2,6 +2,7 @@ import { convertAxiosError } from '../../api/ApiError.js';
 import { createFileApi } from '../../api/createFileApi.js';
 import { createTaskQueue } from '../../database/createTaskQueue.js';
 import { listMissingThumbnails } from '../../database/fileCache.js';
+import { queueTopics } from '../../database/queues.js';
 import { createTransfers } from './createTransfers.js';
 import { downloadFile } from './downloadFile.js';
 import { runFileLoop } from './fileSaga.js';
@@ -10,6 +11,7 @@ import { uploadNextFile } from './uploadNextFile.js';
 
 const offlinePhotoCount = 2_000;
 const stallTimeoutFactor = 4;
+const outboxTopics = Object.values(queueTopics).map(({ changed }) => changed);
 
 /**
  * Uploads, downloads and erases a session's files, independently of push and pull. It makes
@@ -102,7 +104,7 @@ export function createFileSync(session, { runSaga, timing }) {
     fileApi = createFileApi({ serverUrl, token, fileTransfer: adapters.fileTransfer });
     const minimumInterval = timing.firstRetryDelay;
     const loops = [
-      startLoop({ task: uploadAll, topics: ['outbox', 'uploads', 'attachments'] }),
+      startLoop({ task: uploadAll, topics: [...outboxTopics, 'uploads', 'attachments'] }),
       startLoop({
         task: () => trackTask(downloadThumbnails()),
         topics: ['attachments'],
