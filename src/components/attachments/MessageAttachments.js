@@ -9,7 +9,7 @@ import { UploadFailures } from './UploadFailures.js';
 const maximumSingleWidth = 300;
 
 /** A message's album and file rows. One photo, or files alone, take less than `width`. */
-export function MessageAttachments({ attachmentIds, width = 280, onLongPress, style }) {
+export function MessageAttachments({ attachmentIds, width = 280, onLongPress, style, fileStyle }) {
   const styles = useStyles();
   const { data: attachments = [] } = useAttachments(attachmentIds);
   if (attachmentIds.length === 0) return null;
@@ -22,7 +22,7 @@ export function MessageAttachments({ attachmentIds, width = 280, onLongPress, st
       {photos.length > 0 && <Album photos={photos} onLongPress={onLongPress} />}
       <UploadFailures attachments={photos} />
       {files.map(({ id }) => (
-        <FileRow key={id} attachmentId={id} onLongPress={onLongPress} />
+        <FileRow key={id} attachmentId={id} onLongPress={onLongPress} style={fileStyle} />
       ))}
     </View>
   );

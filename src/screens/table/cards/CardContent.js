@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
+import { formatCount } from '../../../components/format/formatCount.js';
 import { AppText, Avatar, Icon, Pill } from '../../../components/ui/index.js';
 import { CommentCount } from '../../../components/values/CommentCount.js';
 import { SyncMark } from '../../../components/values/SyncMark.js';
 import { getMemberName } from '../../../data/members/memberQueries.js';
 import { createStyles } from '../../../theme/index.js';
+import { CardCover } from './CardCover.js';
 
 const maximumPillCount = 3;
 
@@ -39,14 +41,27 @@ function Detail({ field, text }) {
   );
 }
 
+function FileCount({ count }) {
+  const styles = useStyles();
+  return (
+    <View role="img" accessibilityLabel={formatCount(count, 'file')} style={styles.count}>
+      <Icon name="paperclip" size="sm" />
+      <AppText variant="metadata" color="textSecondary">
+        {count}
+      </AppText>
+    </View>
+  );
+}
+
 /** `summary` comes from `useCardSummary`. `editor` is the member who last changed the row. */
 export function CardContent({ summary, editor, hasMoveButton }) {
   const styles = useStyles();
-  const { title, details, choices, date, commentCount, syncState } = summary;
+  const { title, details, choices, date, attachmentIds, commentCount, syncState } = summary;
   const hiddenChoiceCount = choices.length - maximumPillCount;
 
   return (
     <View style={styles.content}>
+      {attachmentIds.length > 0 && <CardCover attachmentIds={attachmentIds} />}
       <AppText variant="itemTitle" numberOfLines={2} style={hasMoveButton && styles.besideButton}>
         {title}
       </AppText>
@@ -68,6 +83,7 @@ export function CardContent({ summary, editor, hasMoveButton }) {
             {date}
           </AppText>
         </View>
+        {attachmentIds.length > 0 && <FileCount count={attachmentIds.length} />}
         <CommentCount count={commentCount} />
         <SyncMark state={syncState} />
         {editor && <Avatar name={getMemberName(editor)} colorKey={editor.userId} size={24} />}
@@ -81,6 +97,7 @@ const useStyles = createStyles(({ spacing }) => ({
   fill: { flex: 1 },
   besideButton: { marginRight: spacing.xxl + spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   fieldName: { maxWidth: '60%' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xxs },
   footer: { minHeight: spacing.xxl, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -19,9 +19,10 @@ export function selectCardFields(row, fields, groupFieldId) {
   return {
     titleField,
     dateField,
+    fileFields: otherFields.filter(({ type }) => type === 'file'),
     listFields: filledFields.filter(({ type }) => type === 'list').slice(0, maximumListCount),
     detailFields: filledFields
-      .filter((field) => field !== dateField && field.type !== 'list')
+      .filter((field) => field !== dateField && !['list', 'file'].includes(field.type))
       .slice(0, maximumDetailCount),
   };
 }

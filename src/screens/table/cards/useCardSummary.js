@@ -22,6 +22,7 @@ export function useCardSummary({ row, fields, groupFieldId }) {
       getSelectedChoices(field, row.values[field.id]),
     ),
     commentCount: row.commentCount,
+    attachmentIds: cardFields.fileFields.flatMap((field) => row.values[field.id] ?? []),
     syncState: getRowSyncState(row),
   };
 }
