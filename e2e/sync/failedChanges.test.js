@@ -5,6 +5,7 @@ import {
 } from '../../src/data/sync/failedChangeCommands.js';
 import { updateField } from '../../src/data/tables/fieldCommands.js';
 import { listFields } from '../../src/data/tables/tableQueries.js';
+import { waitUntil } from '../support/waitUntil.js';
 import { createChoice, initialValues, setUpScenarios } from './support/setUpScenarios.js';
 
 const createScenario = setUpScenarios();
@@ -119,6 +120,28 @@ describe('an edit of a row that was deleted elsewhere', () => {
     expect(await device.listFailedChanges()).toMatchObject([
       { reason: 'Row was deleted elsewhere', restoreItems: [{ type: 'row.restore', id: row.id }] },
     ]);
+  });
+
+  test('offers to restore the row before the deletion is pulled', async () => {
+    const { device, owner, row } = await createScenario();
+    device.intercept('/sync/pull', () => null);
+    await owner.deleteRow(row);
+
+    await device.setValues(row, { Notes: 'Gate 5' });
+
+    await waitUntil(async () => (await device.listFailedChanges()).length > 0);
+    expect(await device.listFailedChanges()).toMatchObject([
+      { restoreItems: [{ type: 'row.restore', id: row.id }] },
+    ]);
+  });
+
+  test('does not offer to restore a row that was restored since', async () => {
+    const { device, owner, row, workspaceId } = await editDeletedRow();
+
+    await owner.push(workspaceId, [{ type: 'row.restore', id: row.id }]);
+    await device.synchronize();
+
+    expect(await device.listFailedChanges()).toMatchObject([{ restoreItems: [] }]);
   });
 
   test('applies after Retry with restore', async () => {

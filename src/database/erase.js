@@ -1,3 +1,4 @@
+import { retainUnsentFields } from './retainedFields.js';
 import { discardDraftFiles, queueAcceptedUploads } from './uploads.js';
 
 const syncedTables = [
@@ -17,7 +18,7 @@ export async function deleteWorkspaceData(transaction, workspaceId) {
     'DELETE FROM row_index WHERE table_key IN (SELECT key FROM structure WHERE workspace_id = ?)',
     [workspaceId],
   );
-  for (const table of [...syncedTables, 'outbox', 'drafts']) {
+  for (const table of [...syncedTables, 'outbox', 'drafts', 'retained_fields']) {
     await transaction.run(`DELETE FROM ${table} WHERE workspace_id = ?`, [workspaceId]);
   }
   for (const topic of [
@@ -39,6 +40,7 @@ export async function deleteWorkspaceData(transaction, workspaceId) {
 
 /** Deletes everything that the server also has. Pending entries, failed entries and drafts stay. */
 export async function deleteSyncedData(transaction) {
+  await retainUnsentFields(transaction);
   await queueAcceptedUploads(transaction);
   for (const table of [...syncedTables, 'row_index']) await transaction.run(`DELETE FROM ${table}`);
   await transaction.run('DELETE FROM outbox WHERE is_acknowledged = 1');

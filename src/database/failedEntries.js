@@ -1,6 +1,7 @@
 import { getItemTarget } from '@fieldstone/domain';
 
 import { groupBy, splitIntoChunks } from './collections.js';
+import { getRetainedFields } from './retainedFields.js';
 import { getRows } from './rows.js';
 import { getStructureRecords } from './structure.js';
 
@@ -18,7 +19,9 @@ import { getStructureRecords } from './structure.js';
  * @property {string} code
  * @property {string} reason
  * @property {object[]} items
- * @property {{ workspaceName?: string, tableName?: string, recordName?: string, fields: object[] }} labels
+ * @property {{ workspaceName?: string, tableName?: string, recordName?: string, fields: object[],
+ *   liveRowVersion?: number }} labels `liveRowVersion` is the row's version on this device when the
+ *   entry failed, unless the row was deleted here.
  */
 
 const entryColumns = `id, workspace_id AS workspaceId, record_type AS recordType,
@@ -68,6 +71,7 @@ async function loadLabels(reader, workspaceId, entries) {
   const records = await getStructureRecords(reader, workspaceId);
   const rowIds = entries.filter((entry) => entry.recordType === 'row').map((row) => row.recordId);
   const rows = await getRows(reader, rowIds);
+  const retainedFields = await getRetainedFields(reader, workspaceId);
 
   return ({ recordType, recordId, items }) => {
     const record = recordType === 'row' ? rows.get(recordId) : records.get(recordId);
@@ -76,7 +80,10 @@ async function loadLabels(reader, workspaceId, entries) {
       workspaceName: records.get(workspaceId)?.name,
       tableName: records.get(record?.tableId)?.name,
       recordName: record?.name,
-      fields: [...fieldIds].map((fieldId) => records.get(fieldId)).filter(Boolean),
+      fields: [...fieldIds]
+        .map((fieldId) => records.get(fieldId) ?? retainedFields.get(fieldId))
+        .filter(Boolean),
+      liveRowVersion: record?.deletedAt ? undefined : record?.version,
     };
   };
 }

@@ -165,4 +165,12 @@ export const migrations = [
   CREATE INDEX notification_index_by_time ON notification_index (created_at);
   CREATE INDEX notification_index_unread ON notification_index (workspace_id) WHERE is_read = 0;
   `,
+  `
+  -- The fields of unsent values, kept across a sign-out to label them if they fail.
+  CREATE TABLE retained_fields (
+    id TEXT PRIMARY KEY,
+    workspace_id TEXT NOT NULL,
+    data TEXT NOT NULL
+  );
+  `,
 ];

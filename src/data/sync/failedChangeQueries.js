@@ -199,8 +199,16 @@ function listRestoreItems({ entry, table, record, field }) {
     [isMessage ? 'row' : entry.recordType, changesRecord ? record : null],
   ];
   return candidates
-    .filter(([, candidate]) => candidate?.deletedAt)
+    .filter(([, candidate]) => candidate?.deletedAt || isDeletionUnpulled(entry, candidate))
     .map(([recordType, { id }]) => ({ type: `${recordType}.restore`, id }));
+}
+
+/** A deletion raises a row's version, so an unchanged version means that no pull has brought it. */
+function isDeletionUnpulled({ code, labels }, record) {
+  const { liveRowVersion } = labels;
+  return (
+    code === 'row_deleted' && liveRowVersion !== undefined && record?.version === liveRowVersion
+  );
 }
 
 function countContents(items) {
