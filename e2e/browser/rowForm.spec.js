@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { getButton, getTextInput, openVisitRow, saveForm } from './support/rowForm.js';
+import { createSharedTable, openRow } from './support/sharedTable.js';
 
 for (const [locale, text] of [
   ['en-US', '1,5'],
@@ -61,4 +62,16 @@ test('a blocked Save scrolls to the missing value', async ({ server, openDevice 
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('This field is required')).toBeInViewport();
+});
+
+test('a row that a paused download has not delivered says so', async ({ server, openDevice }) => {
+  const { editor, row } = await createSharedTable(server);
+  const device = await openDevice();
+  await device.page.route(/\/sync\/pull/, (route) => route.abort());
+  await device.signIn(editor);
+  await device.page.getByRole('button', { name: /^Site visits,/ }).waitFor();
+
+  await openRow(device, row);
+
+  await expect(device.page.getByText('Not on this device yet')).toBeVisible();
 });

@@ -25,9 +25,10 @@ import { getRowDraftId, newRowId } from './rowEdits.js';
  */
 
 /**
- * `tableId` may be missing for an existing row, as in a link.
+ * `tableId` may be missing for an existing row, as in a link. `isDownloading` means that the
+ * workspace's first download may still deliver the row.
  *
- * @returns {{ source: RowSource | null, error: Error | null, refetch: () => void }}
+ * @returns {{ source: RowSource | null, isDownloading?: boolean, error: Error | null, refetch: () => void }}
  */
 export function useRowSource({ workspaceId, tableId: requestedTableId, rowId }) {
   const isNew = rowId === newRowId;
@@ -52,9 +53,9 @@ export function useRowSource({ workspaceId, tableId: requestedTableId, rowId }) 
   ];
   const error = queries.find((query) => query.error)?.error ?? null;
   const refetch = () => queries.forEach((query) => query.refetch());
-  const isDownloading = !isNew && !rowQuery.data && workspaceQuery.data?.isDownloading;
+  const isDownloading = !isNew && rowQuery.data === null && workspaceQuery.data?.isDownloading;
   if (isDownloading || queries.some((query) => query.data === undefined)) {
-    return { source: null, error, refetch };
+    return { source: null, isDownloading, error, refetch };
   }
 
   const source = {

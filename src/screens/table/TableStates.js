@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
+import { DownloadPausedState } from '../../components/sync/DownloadPausedState.js';
 import { AppText, Button, EmptyState, ProgressBar, Skeleton } from '../../components/ui/index.js';
-import { useConnection, useDownloads } from '../../data/sync/syncHooks.js';
+import { useDownloads, useIsConnected } from '../../data/sync/syncHooks.js';
 import { createStyles } from '../../theme/index.js';
 
 const skeletonRowCount = 7;
@@ -24,21 +25,9 @@ export function GridSkeleton() {
   );
 }
 
-function useIsConnected() {
-  return ['connecting', 'online'].includes(useConnection());
-}
-
 /** Stands for tables or rows that the workspace's first download has not delivered yet. */
 export function DownloadingState() {
-  if (useIsConnected()) return <GridSkeleton />;
-  return (
-    <EmptyState
-      icon="cloud-download-outline"
-      tone="warning"
-      title="Not on this device yet"
-      message="The download continues as soon as the server can be reached."
-    />
-  );
+  return useIsConnected() ? <GridSkeleton /> : <DownloadPausedState />;
 }
 
 /** Tells the user that the rows on screen are not all of them yet. */
