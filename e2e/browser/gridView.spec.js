@@ -66,6 +66,19 @@ test('a new row is scrolled into view', async ({ server, openDevice }) => {
   await expect(getRow('Newest')).toBeInViewport();
 });
 
+test('a row added on a phone is in view after going back', async ({ server, openDevice }) => {
+  const fixture = await createLargeTable(server, { rowCount: 100, fieldCount: 2 });
+  const { page, getButton, getRow } = await openGrid(openDevice, fixture, { size: 'phone' });
+
+  await getButton('New row').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Newest');
+  await getButton('Save').click();
+  await page.getByRole('heading', { name: 'Newest' }).waitFor();
+  await getButton('Back').click();
+
+  await expect(getRow('Newest')).toBeInViewport();
+});
+
 test('a dragged column keeps its width after a restart', async ({ server, openDevice }) => {
   const { page, getButton } = await openGrid(openDevice, await createVisitsFixture(server));
   const header = getButton('Status column');

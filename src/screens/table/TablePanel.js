@@ -1,4 +1,5 @@
 import { canChangeStructure, canWriteRows } from '@fieldstone/domain';
+import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { FilterChips } from '../../components/find/FilterChips.js';
@@ -31,6 +32,7 @@ import { TableToolbar } from './TableToolbar.js';
 /** One table that has fields: its toolbar and its rows. Give it the table's id as `key`. */
 export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onEditCell }) {
   const { isCompact } = useLayout();
+  const isScreenFocused = useIsFocused();
   const { id: workspaceId, role } = workspace;
   const tableId = table.id;
   const canWrite = canWriteRows(role);
@@ -108,7 +110,7 @@ export function TablePanel({ workspace, table, fields, tabsProps, rowDetail, onE
     const selectRow = selection.isActive ? toggleRow : (row) => startSelection([row.id]);
     return (
       <Grid
-        {...{ fields, view, rowWindow, summary, addedRow }}
+        {...{ fields, view, rowWindow, summary, addedRow, isScreenFocused }}
         scrollResetKey={JSON.stringify(query)}
         openRowId={rowDetail.rowId}
         checkedRowIds={selection.rowIds}

@@ -36,6 +36,7 @@ export function Grid({
   summary,
   scrollResetKey,
   addedRow,
+  isScreenFocused,
   openRowId,
   checkedRowIds,
   onViewChange,
@@ -57,6 +58,7 @@ export function Grid({
     rowHeight,
     scrollResetKey,
     addedRow,
+    isScreenFocused,
   });
   const viewport = useGridViewport({ fields, view, rowHeight, rowCount: sectionRowCount });
   const { rowIndexes, frozenColumn, mountedColumns, contentWidth, scrollX } = viewport;
@@ -71,7 +73,7 @@ export function Grid({
   const pressRow = useStableCallback(onPressRow);
   const longPressRow = useStableCallback(onLongPressRow);
   const pressCell = useStableCallback(({ row, rowTitle, index, column }) => {
-    if (!onEditCell) return onPressRow(row);
+    if (!onEditCell || column.field.type === 'file') return onPressRow(row);
     const frame = viewport.getCellFrame(index, column);
     return bodyRef.current.measureInWindow((x, y) =>
       onEditCell({

@@ -5,14 +5,16 @@ import { rowsPerSection } from './gridLayout.js';
 /**
  * Decides which section of the rows the scroll view holds, and scrolls it: to the top when
  * `scrollResetKey` or the section changes, and to `addedRow` (see `useAddedRow`) when it appears.
+ * A row added while Row detail covers the screen waits for `isScreenFocused`, because a covered
+ * scroll view may be detached.
  */
-export function useRowScroll({ rowCount, rowHeight, scrollResetKey, addedRow }) {
+export function useRowScroll({ rowCount, rowHeight, scrollResetKey, addedRow, isScreenFocused }) {
   const scrollRef = useRef(null);
   const [target, setTarget] = useState({ scrollResetKey, addedRow, index: 0 });
 
   if (target.scrollResetKey !== scrollResetKey) {
     setTarget({ scrollResetKey, addedRow, index: 0 });
-  } else if (target.addedRow !== addedRow && addedRow.index >= 0) {
+  } else if (isScreenFocused && target.addedRow !== addedRow && addedRow.index >= 0) {
     setTarget({ scrollResetKey, addedRow, index: addedRow.index });
   }
 
