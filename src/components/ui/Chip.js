@@ -37,7 +37,12 @@ export function Chip({
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  target: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xxs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

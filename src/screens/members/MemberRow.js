@@ -7,6 +7,7 @@ import { RoleMenu } from './RoleMenu.js';
 
 const statusColumnWidth = 150;
 const roleColumnWidth = 96;
+const maximumInlineFontScale = 1.4;
 
 function useColumnStyles() {
   const { isCompact, fontScale } = useLayout();
@@ -53,12 +54,22 @@ function StatusPills({ member: { status, isGuest }, style }) {
 export function MemberRow({ workspace, member, isEditable }) {
   const styles = useStyles();
   const columnStyles = useColumnStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, fontScale } = useLayout();
+  const isRoleBelowName = isCompact && fontScale > maximumInlineFontScale;
   const name = getMemberName(member);
   const isInvited = member.status === 'invited';
   const isSelf = member.id === workspace.membershipId;
   const { label, color } = roleDetails[member.role];
   const subtitle = isInvited ? 'Hasn’t signed in yet' : member.displayName && member.email;
+  const role = (
+    <View style={[styles.role, columnStyles.role]}>
+      {isEditable ? (
+        <RoleMenu key={member.id} workspace={workspace} member={member} />
+      ) : (
+        <Pill label={label} color={color} />
+      )}
+    </View>
+  );
 
   return (
     <View role="group" accessibilityLabel={name} style={[styles.row, styles.member]}>
@@ -73,15 +84,10 @@ export function MemberRow({ workspace, member, isEditable }) {
         {isCompact && (isInvited || member.isGuest) && (
           <StatusPills member={member} style={styles.pillsBelowName} />
         )}
+        {isRoleBelowName && role}
       </View>
       {!isCompact && <StatusPills member={member} style={columnStyles.status} />}
-      <View style={[styles.role, columnStyles.role]}>
-        {isEditable ? (
-          <RoleMenu key={member.id} workspace={workspace} member={member} />
-        ) : (
-          <Pill label={label} color={color} />
-        )}
-      </View>
+      {!isRoleBelowName && role}
     </View>
   );
 }

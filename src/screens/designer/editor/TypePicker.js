@@ -1,17 +1,35 @@
 import { fieldTypes } from '@fieldstone/domain';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../../components/ui/index.js';
 import { getFieldTypeIcon } from '../../../components/values/fieldTypeIcons.js';
-import { createStyles, useLayout } from '../../../theme/index.js';
+import { createStyles, useLayout, useTheme } from '../../../theme/index.js';
 
-const minimumOptionWidth = 54;
+const minimumOptionWidth = 84;
+
+const typeCount = Object.keys(fieldTypes).length;
+
+/** Returns the column count that fits `width` and fills the rows most evenly. */
+function getColumnCount(width, fontScale) {
+  const maximumCount = Math.max(2, Math.floor(width / (minimumOptionWidth * fontScale)));
+  return Math.ceil(typeCount / Math.ceil(typeCount / maximumCount));
+}
 
 export function TypePicker({ value, onChange }) {
   const styles = useStyles();
+  const { spacing } = useTheme();
   const { fontScale } = useLayout();
+  const [width, setWidth] = useState(null);
+  const columnCount = getColumnCount(width, fontScale);
+  const optionWidth = width && Math.floor((width + spacing.xs) / columnCount - spacing.xs);
   return (
-    <View role="radiogroup" accessibilityLabel="Type" style={styles.options}>
+    <View
+      role="radiogroup"
+      accessibilityLabel="Type"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.options}
+    >
       {Object.entries(fieldTypes).map(([type, { label }]) => {
         const isSelected = type === value;
         const color = isSelected ? 'accentText' : 'textSecondary';
@@ -24,7 +42,7 @@ export function TypePicker({ value, onChange }) {
             onPress={() => onChange(type)}
             style={[
               styles.option,
-              { minWidth: minimumOptionWidth * fontScale },
+              { width: optionWidth || minimumOptionWidth * fontScale },
               isSelected && styles.selected,
             ]}
           >
@@ -42,7 +60,6 @@ export function TypePicker({ value, onChange }) {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   option: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
