@@ -36,6 +36,11 @@ function replaceRecipient(recipient, address, offset, text) {
   return `${addressTail} ${address} `;
 }
 
+export function validateKeyLabel(label) {
+  const problem = getNameProblem(label);
+  return problem && createInvalidValueFailure(problem);
+}
+
 export function validateDisplayName(name) {
   const problem = getNameProblem(name);
   return problem && createInvalidValueFailure(problem);

@@ -41,8 +41,11 @@ const actionsByCategory = {
     'field.restore': (details) => `restored ${describeField(details)}`,
   },
   apiKeys: {
-    'key.create': ({ target, access, scope }) =>
-      `created the API key ${quote(target)} with ${access} access to ${scope}`,
+    'key.create': ({ target, isReadOnly, workspaces }) => {
+      const access = isReadOnly ? 'read-only' : 'read and write';
+      const scope = workspaces?.map(({ name }) => quote(name)).join(', ') ?? 'all workspaces';
+      return `created the API key ${quote(target)} with ${access} access to ${scope}`;
+    },
     'key.revoke': ({ target }) => `revoked the API key ${quote(target)}`,
     'key.useRevoked': ({ ipAddress }) =>
       `was used${ipAddress ? ` from ${ipAddress}` : ''} after it was revoked, and was refused`,

@@ -11,6 +11,10 @@ export function describePerson({ displayName, email }) {
   return displayName ? `${displayName} (${email})` : email;
 }
 
+export function describeDevice(device) {
+  return device?.model || 'an unknown device';
+}
+
 /** Returns the stored form of an entry for `recordAuditEntry`. */
 export function formatAuditEntry(entry) {
   const { organizationId, actor, action, target, workspace, details, at } = entry;
@@ -27,9 +31,10 @@ export function formatAuditEntry(entry) {
     actorName,
     actorEmail: actor?.email,
     targetId: target.id,
-    target: target.name,
+    // JSON input for PostgreSQL must not contain a lone surrogate.
+    target: target.name.toWellFormed(),
     workspaceId: workspace?.id,
-    description: `${actorName} ${predicate}.`,
+    description: `${actorName} ${predicate}.`.toWellFormed(),
   };
 }
 

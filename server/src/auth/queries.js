@@ -1,4 +1,5 @@
 import { USER_OBJECT } from '../users/queries.js';
+import { IS_NOT_DEACTIVATED } from '../workspaces/queries.js';
 
 /** Replaces any earlier code of the address. */
 export async function saveCode(database, { email, codeHash, lifetimeMinutes }) {
@@ -33,7 +34,7 @@ export function getSignInStatus(database, email) {
          AS "isInOrganization",
        EXISTS (
          SELECT FROM memberships JOIN workspaces ON workspaces.id = memberships.workspace_id
-         WHERE email = $1 AND status <> 'removed' AND deleted_at IS NULL
+         WHERE email = $1 AND status <> 'removed' AND deleted_at IS NULL AND ${IS_NOT_DEACTIVATED}
        ) AS "isInvited"`,
     [email],
   );
@@ -63,8 +64,18 @@ export async function recordSessionUse(database, sessionId) {
   await database.query('UPDATE sessions SET last_used_at = now() WHERE id = $1', [sessionId]);
 }
 
-export async function deleteSession(database, sessionId) {
-  await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+export async function recordDeviceErasure(database, sessionId) {
+  await database.query(
+    'UPDATE sessions SET erased_at = now() WHERE id = $1 AND erased_at IS NULL',
+    [sessionId],
+  );
+}
+
+/** Returns the device's `{model}`, or null when the session was already deleted. */
+export function deleteSession(database, sessionId) {
+  return database.queryRow('DELETE FROM sessions WHERE id = $1 RETURNING device_model AS model', [
+    sessionId,
+  ]);
 }
 
 export async function deleteExpiredCodes(database) {

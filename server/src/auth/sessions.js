@@ -1,14 +1,38 @@
+import { describeDevice, recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { ApiError } from '../errors.js';
+import { recordUserSeen } from '../users/queries.js';
 import { addUserPermissions } from '../users/service.js';
-import { deleteSession, findSession, insertSession, recordSessionUse } from './queries.js';
+import {
+  deleteSession,
+  findSession,
+  insertSession,
+  recordDeviceErasure,
+  recordSessionUse,
+} from './queries.js';
 import { generateToken, hashToken } from './secrets.js';
 
-const IDLE_TIMEOUT_DAYS = 90;
+export const IDLE_TIMEOUT_DAYS = 90;
 
-/** Returns the new session's token. `expiresAt` optionally limits its total lifetime. */
-export async function createSession(transaction, { userId, device, expiresAt }) {
+function auditSession(transaction, { action, user, device, method }) {
+  return recordAuditEntry(transaction, {
+    organizationId: user.organization?.id,
+    actor: user,
+    action,
+    target: { name: describeDevice(device) },
+    details: { method },
+  });
+}
+
+/**
+ * Returns the new session's token. `expiresAt` optionally limits its total lifetime. `method`
+ * completes "signed in with" in the audit log.
+ */
+export async function createSession(transaction, session) {
+  const { userId, device, expiresAt, method = 'an e-mail code' } = session;
   const token = generateToken();
   await insertSession(transaction, { userId, tokenHash: hashToken(token), device, expiresAt });
+  const user = await recordUserSeen(transaction, userId);
+  await auditSession(transaction, { action: 'session.create', user, device, method });
   return token;
 }
 
@@ -20,16 +44,24 @@ export async function authenticateToken({ database, config }, token) {
     idleTimeoutDays: IDLE_TIMEOUT_DAYS,
   });
   if (!session) throw new ApiError('unauthenticated');
+  if (session.isRevoked) await recordDeviceErasure(database, session.id);
   // These two make the device erase its data, so they take precedence over expiry.
   if (!session.isUserActive) throw new ApiError('account_deactivated');
   if (session.isRevoked) throw new ApiError('session_revoked');
   if (session.isExpired) throw new ApiError('session_expired');
 
-  if (session.isLastUseStale) await recordSessionUse(database, session.id);
+  if (session.isLastUseStale) {
+    await recordSessionUse(database, session.id);
+    await recordUserSeen(database, session.user.id);
+  }
   return { id: session.id, user: addUserPermissions(session.user, config) };
 }
 
 export async function signOut({ database, realtime }, session) {
-  await deleteSession(database, session.id);
+  await database.runTransaction(async (transaction) => {
+    const device = await deleteSession(transaction, session.id);
+    if (!device) return;
+    await auditSession(transaction, { action: 'session.end', user: session.user, device });
+  });
   realtime.disconnectSession(session.id);
 }

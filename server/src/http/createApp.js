@@ -7,7 +7,10 @@ import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import helmet from 'helmet';
 import { requireAdmin } from '../admin/requireAdmin.js';
+import { createAdminRoutes } from '../admin/routes.js';
+import { createApiKeyRoutes } from '../apiKeys/routes.js';
 import { createDownloadRoutes, createUploadHandler } from '../attachments/routes.js';
+import { createAuditRoutes } from '../audit/routes.js';
 import { createSessionGuard } from '../auth/sessionGuard.js';
 import { createSessionRoutes, createSignInRoutes } from '../auth/routes.js';
 import { createJoinRoutes, createMemberRoutes } from '../members/routes.js';
@@ -66,6 +69,9 @@ export function createApp(context, { validateResponses }) {
   app.use(createSyncRoutes(context));
   app.use(createDownloadRoutes(context));
   app.use(createNotificationRoutes(context));
+  app.use(createAdminRoutes(context));
+  app.use(createApiKeyRoutes(context));
+  app.use(createAuditRoutes(context));
 
   app.use(handleError);
   return app;

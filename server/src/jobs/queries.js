@@ -8,3 +8,15 @@ export async function enqueueJob(transaction, taskName, payload, options = {}) {
     [taskName, JSON.stringify(payload), options.runAt, options.jobKey, options.maxAttempts],
   );
 }
+
+/** Adds one job per payload, with one statement. */
+export async function enqueueJobs(transaction, taskName, payloads) {
+  await transaction.query(
+    `SELECT FROM graphile_worker.add_jobs(ARRAY(
+       SELECT json_populate_record(NULL::graphile_worker.job_spec,
+         json_build_object('identifier', $1::text, 'payload', payload))
+       FROM json_array_elements($2) AS payload
+     ))`,
+    [taskName, JSON.stringify(payloads)],
+  );
+}

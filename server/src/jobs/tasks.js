@@ -1,3 +1,5 @@
+import { sendTransferMail } from '../admin/workspaces/transferMail.js';
+import { sendKeyAccessMail } from '../apiKeys/keyAccessMail.js';
 import { deleteAbandonedUploads, deleteAttachmentFiles } from '../attachments/storage.js';
 import { deleteExpiredCodes } from '../auth/queries.js';
 import { deleteExpiredRateLimits } from '../http/rateLimits.js';
@@ -17,7 +19,9 @@ export const tasks = {
   deleteExpiredRecords,
   deleteAttachmentFiles,
   sendInvitationMail,
+  sendKeyAccessMail,
   sendMentionMail,
+  sendTransferMail,
 };
 
 /** Lines in graphile-worker's crontab format, in UTC. */

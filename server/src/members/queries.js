@@ -1,3 +1,5 @@
+import { IS_NOT_DEACTIVATED, WORKSPACES_WITH_MEMBERS } from '../workspaces/queries.js';
+
 // A guest is outside the workspace's organization. Without an account, the address decides.
 const SELECT_MEMBERS = `
   SELECT memberships.id, user_id AS "userId", memberships.email, display_name AS "displayName",
@@ -62,9 +64,8 @@ export async function activateMembership(database, { membershipId, userId, chang
 
 export async function hasOtherActiveOwner(database, { workspaceId, membershipId }) {
   const { rowCount } = await database.query(
-    `SELECT FROM memberships JOIN users ON users.id = memberships.user_id
-     WHERE workspace_id = $1 AND memberships.id <> $2
-       AND role = 'owner' AND status = 'active' AND users.is_active
+    `SELECT FROM ${WORKSPACES_WITH_MEMBERS}
+     WHERE workspace_id = $1 AND memberships.id <> $2 AND role = 'owner'
      LIMIT 1`,
     [workspaceId, membershipId],
   );
@@ -89,7 +90,7 @@ export function listUserMemberships(database, userId) {
   );
 }
 
-/** Returns null when the invitation was withdrawn or its workspace deleted. */
+/** Returns null when the invitation was withdrawn, its workspace deleted or its user deactivated. */
 export function findInvitationDetails(database, membershipId) {
   return database.queryRow(
     `SELECT memberships.email, role, workspaces.name AS "workspaceName",
@@ -97,7 +98,18 @@ export function findInvitationDetails(database, membershipId) {
      FROM memberships
      JOIN workspaces ON workspaces.id = memberships.workspace_id
      JOIN users AS inviters ON inviters.id = memberships.invited_by
-     WHERE memberships.id = $1 AND status <> 'removed' AND deleted_at IS NULL`,
+     WHERE memberships.id = $1 AND status <> 'removed' AND deleted_at IS NULL
+       AND ${IS_NOT_DEACTIVATED}`,
     [membershipId],
   );
+}
+
+/** True when the workspace's organization has deactivated the user, as a member or as a guest. */
+export async function isDeactivatedBy(database, { organizationId, userId }) {
+  const { rowCount } = await database.query(
+    `SELECT FROM users WHERE organization_id = $1 AND id = $2 AND NOT is_active
+     UNION ALL SELECT FROM deactivated_guests WHERE organization_id = $1 AND user_id = $2`,
+    [organizationId, userId],
+  );
+  return rowCount > 0;
 }

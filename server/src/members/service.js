@@ -3,11 +3,13 @@ import { ApiError } from '../errors.js';
 import { enqueueJob } from '../jobs/queries.js';
 import { getReadState, saveReadMarker } from '../messages/queries.js';
 import { notifyInvitee } from '../notifications/service.js';
+import { getPolicy } from '../organizations/queries.js';
 import { parseEmailAddress } from '../users/emailAddress.js';
 import { findUserByEmail, lockEmailAddress } from '../users/queries.js';
 import { requireMembership } from '../workspaces/access.js';
 import { announceAccessChange, announceWorkspaceChange } from '../workspaces/events.js';
-import { lockWorkspace, takeChangeSequence } from '../workspaces/queries.js';
+import { findWorkspace, lockWorkspace, takeChangeSequence } from '../workspaces/queries.js';
+import { auditMemberChange } from './auditMemberChange.js';
 import * as queries from './queries.js';
 
 /** The role is read under the lock, so a concurrent demotion or removal is already visible. */
@@ -35,13 +37,23 @@ async function requireRemainingOwner(transaction, { workspaceId, member }) {
   throw new ApiError('last_owner');
 }
 
+async function requireInvitable(transaction, { organizationId, member, inviter }) {
+  if (await queries.isDeactivatedBy(transaction, { organizationId, userId: member.userId })) {
+    throw new ApiError('user_deactivated');
+  }
+  const isOwnAdmin = inviter.isAdmin && inviter.organization.id === organizationId;
+  if (!member.isGuest || isOwnAdmin) return;
+  const { allowsGuestInvitations } = await getPolicy(transaction, organizationId);
+  if (!allowsGuestInvitations) throw new ApiError('guests_not_allowed');
+}
+
 async function announceMemberChange(context, transaction, { workspaceId, member, session }) {
   await announceWorkspaceChange(context, transaction, { workspaceId, exceptSessionId: session.id });
   if (member.userId) announceAccessChange(context, transaction, { userIds: [member.userId] });
 }
 
 /** Notifies a user who has just become a member. Earlier messages do not count as unread. */
-async function welcomeMember(context, transaction, { workspaceId, userId, invitedBy }) {
+export async function welcomeMember(context, transaction, { workspaceId, userId, invitedBy }) {
   const { latestSequence: sequence } = await getReadState(transaction, { workspaceId, userId });
   if (sequence > 0) {
     const changeSequence = await takeChangeSequence(transaction, workspaceId);
@@ -72,8 +84,13 @@ export async function inviteMember(context, { session, workspaceId, email: input
 
   return context.database.runTransaction(async (transaction) => {
     await lockEmailAddress(transaction, email);
-    requireMemberManager(await lockAsMember(transaction, { workspaceId, session }));
+    const workspace = await lockAsMember(transaction, { workspaceId, session });
+    requireMemberManager(workspace);
     const member = await addMember(transaction, { workspaceId, email, role, invitedBy });
+    const { organizationId } = workspace;
+    const actor = session.user;
+    await requireInvitable(transaction, { organizationId, member, inviter: actor });
+    await auditMemberChange(transaction, { action: 'member.invite', actor, workspace, member });
     await enqueueJob(transaction, 'sendInvitationMail', { membershipId: member.id });
     await announceMemberChange(context, transaction, { workspaceId, member, session });
     const { userId } = member;
@@ -84,13 +101,20 @@ export async function inviteMember(context, { session, workspaceId, email: input
 
 export function changeMemberRole(context, { session, workspaceId, membershipId, role }) {
   return context.database.runTransaction(async (transaction) => {
-    requireMemberManager(await lockAsMember(transaction, { workspaceId, session }));
+    const workspace = await lockAsMember(transaction, { workspaceId, session });
+    requireMemberManager(workspace);
     const member = await requireMember(transaction, { workspaceId, membershipId });
     if (member.role === role) return member;
     await requireRemainingOwner(transaction, { workspaceId, member });
 
     const changeSequence = await takeChangeSequence(transaction, workspaceId);
     await queries.updateMembership(transaction, { membershipId, role, changeSequence });
+    await auditMemberChange(transaction, {
+      action: 'member.changeRole',
+      actor: session.user,
+      workspace,
+      member: { ...member, role },
+    });
     await announceMemberChange(context, transaction, { workspaceId, member, session });
     return { ...member, role };
   });
@@ -110,6 +134,8 @@ export function removeMember(context, { session, workspaceId, membershipId }) {
       status: 'removed',
       changeSequence,
     });
+    const action = isLeaving ? 'member.leave' : 'member.remove';
+    await auditMemberChange(transaction, { action, actor: session.user, workspace, member });
     await announceMemberChange(context, transaction, { workspaceId, member, session });
   });
 }
@@ -123,6 +149,11 @@ export async function acceptInvitations(context, transaction, user) {
       userId: user.id,
       changeSequence,
     });
+    const workspace = await findWorkspace(transaction, { workspaceId, userId: user.id });
+    // Without a role, the invitation was withdrawn while this transaction waited for the lock.
+    if (!workspace.role) continue;
+    const member = { ...user, userId: user.id };
+    await auditMemberChange(transaction, { action: 'member.join', actor: user, workspace, member });
     await welcomeMember(context, transaction, { workspaceId, userId: user.id, invitedBy });
     await announceWorkspaceChange(context, transaction, { workspaceId });
   }

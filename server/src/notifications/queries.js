@@ -1,12 +1,12 @@
 import { createRecordStore } from '../database/createRecordStore.js';
+import { WORKSPACES_WITH_MEMBERS } from '../workspaces/queries.js';
 
 // An upper estimate of one record in JSON.
 const RECORD_BYTES = 400;
 
 /** The workspaces that user $1 can open. */
-const ACCESSIBLE_WORKSPACE_IDS = `SELECT workspaces.id FROM workspaces
-  JOIN memberships ON memberships.workspace_id = workspaces.id
-  WHERE memberships.user_id = $1 AND status = 'active' AND workspaces.deleted_at IS NULL`;
+const ACCESSIBLE_WORKSPACE_IDS = `SELECT workspaces.id FROM ${WORKSPACES_WITH_MEMBERS}
+  WHERE memberships.user_id = $1 AND workspaces.deleted_at IS NULL`;
 
 export const notificationStore = createRecordStore({
   tableName: 'notifications',

@@ -26,3 +26,35 @@ export async function upsertAdmin(database, { organizationId, email }) {
   );
   return rowCount === 1;
 }
+
+/** Take this lock before `lockEmailAddress` and any workspace lock. */
+export async function lockOrganization(transaction, organizationId) {
+  await transaction.query('SELECT FROM organizations WHERE id = $1 FOR NO KEY UPDATE', [
+    organizationId,
+  ]);
+}
+
+export async function isActiveAdmin(database, userId) {
+  const { rowCount } = await database.query(
+    'SELECT FROM users WHERE id = $1 AND is_admin AND is_active',
+    [userId],
+  );
+  return rowCount === 1;
+}
+
+export function getPolicy(database, organizationId) {
+  return database.queryRow(
+    'SELECT allows_guest_invitations AS "allowsGuestInvitations" FROM organizations WHERE id = $1',
+    [organizationId],
+  );
+}
+
+/** Returns false when the policy already had these values. */
+export async function savePolicy(database, { organizationId, allowsGuestInvitations }) {
+  const { rowCount } = await database.query(
+    `UPDATE organizations SET allows_guest_invitations = $2
+     WHERE id = $1 AND allows_guest_invitations <> $2`,
+    [organizationId, allowsGuestInvitations],
+  );
+  return rowCount === 1;
+}

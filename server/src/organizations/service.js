@@ -1,4 +1,5 @@
 import { isEmailAddress, normalizeEmail } from '@fieldstone/domain';
+import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { addDomainUsers, insertOrganization, upsertAdmin } from './queries.js';
 
 /** Creates an organization with a verified domain. Existing accounts in that domain join it. */
@@ -21,6 +22,13 @@ export async function createOrganization(database, input) {
     if (!(await upsertAdmin(transaction, { organizationId: organization.id, email }))) {
       throw new Error(`admin e-mail "${email}" belongs to a user of another organization`);
     }
+    await recordAuditEntry(transaction, {
+      organizationId: organization.id,
+      actor: null,
+      action: 'organization.create',
+      target: organization,
+      details: { domain, adminEmail: email },
+    });
     return organization;
   });
 }

@@ -49,6 +49,8 @@ export function createRealtime(context, httpServer) {
     const { session } = socket.data;
     socket.join([getUserRoom(session.user.id), getSessionRoom(session.id)]);
     listenToEvents(context, socket);
+    // A session that ended after the handshake's check was not in its room to be disconnected.
+    authenticateToken(context, socket.handshake.auth.token).catch(() => socket.disconnect(true));
   });
 
   return {
@@ -59,6 +61,7 @@ export function createRealtime(context, httpServer) {
       const excludedRooms = exceptSessionId ? [getSessionRoom(exceptSessionId)] : [];
       io.to(userIds.map(getUserRoom)).except(excludedRooms).emit(event, payload);
     },
+    disconnectUser: (userId) => io.in(getUserRoom(userId)).disconnectSockets(true),
     disconnectSession: (sessionId) => io.in(getSessionRoom(sessionId)).disconnectSockets(true),
     /** Also closes the HTTP server, and resolves when its connections have ended. */
     close: () => io.close(),

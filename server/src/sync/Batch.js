@@ -1,4 +1,5 @@
 import { attachmentStore } from '../attachments/queries.js';
+import { recordAuditEntries } from '../audit/recordAuditEntry.js';
 import { messageStore } from '../messages/queries.js';
 import { notificationStore } from '../notifications/queries.js';
 import { fieldStore, insertHistoryEntries, rowStore, tableStore } from '../tables/queries.js';
@@ -6,6 +7,7 @@ import {
   findWorkspace,
   listActiveUserIds,
   lockWorkspace,
+  recordActivity,
   updateWorkspace,
 } from '../workspaces/queries.js';
 import { announceBatch } from './announceBatch.js';
@@ -30,7 +32,9 @@ export class Batch {
   /** The actor's read marker, when this batch advanced it. */
   readMarker = null;
   #hasChanges = false;
-  #requiresPull = false;
+  /** The number of changes that devices have to pull. */
+  #pulledChangeCount = 0;
+  #auditEntries = [];
   #memberIds = null;
   #lastClamp = null;
 
@@ -76,7 +80,7 @@ export class Batch {
 
   takeChangeSequence({ hasOwnEvent = false } = {}) {
     this.#hasChanges = true;
-    if (!hasOwnEvent) this.#requiresPull = true;
+    if (!hasOwnEvent) this.#pulledChangeCount += 1;
     this.workspace.changeSequence += 1;
     return this.workspace.changeSequence;
   }
@@ -84,6 +88,18 @@ export class Batch {
   updateWorkspace(changes) {
     Object.assign(this.workspace, changes, { updatedBy: this.actor.id, updatedAt: this.now });
     this.takeChangeSequence();
+  }
+
+  /** Adds an entry for the audit log, which `finish` saves. */
+  auditChange(action, { id, name }, details) {
+    this.#auditEntries.push({
+      organizationId: this.workspace.organizationId,
+      actor: this.actor.user ?? this.actor,
+      action,
+      target: { id, name },
+      workspace: { id: this.workspaceId, name: this.workspace.name },
+      details,
+    });
   }
 
   /** Returns `timestamp` in UTC with milliseconds, or the server's time if that is earlier. */
@@ -101,10 +117,21 @@ export class Batch {
     await insertHistoryEntries(this.transaction, this.history.splice(0));
   }
 
+  /** Reading and reacting do not count as activity. */
+  async #recordActivity() {
+    const { transaction, workspaceId, now: at } = this;
+    const changeCount = this.#pulledChangeCount;
+    const messageCount = this.messages.listChanges().filter(({ isNew }) => isNew).length;
+    if (changeCount + messageCount === 0) return;
+    await recordActivity(transaction, { workspaceId, changeCount, messageCount, at });
+  }
+
   async finish() {
+    await recordAuditEntries(this.transaction, this.#auditEntries);
     if (!this.#hasChanges) return;
     await this.saveRecords();
     await updateWorkspace(this.transaction, this.workspace);
-    await announceBatch(this, { requiresPull: this.#requiresPull });
+    await this.#recordActivity();
+    await announceBatch(this, { requiresPull: this.#pulledChangeCount > 0 });
   }
 }

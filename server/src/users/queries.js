@@ -39,6 +39,15 @@ export async function upsertUser(database, email) {
   return user;
 }
 
+/** Returns the user. */
+export async function recordUserSeen(database, userId) {
+  const { user } = await database.queryRow(
+    `UPDATE users SET last_seen_at = now() WHERE id = $1 RETURNING ${USER_OBJECT} AS user`,
+    [userId],
+  );
+  return user;
+}
+
 export async function updateDisplayName(database, { userId, displayName }) {
   await database.query('UPDATE users SET display_name = $2 WHERE id = $1', [userId, displayName]);
 }

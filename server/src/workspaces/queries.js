@@ -4,9 +4,20 @@ const WORKSPACE_COLUMNS = `workspaces.id, workspaces.name, kind, color, template
 const AUTHORSHIP_COLUMNS = `created_by AS "createdBy", workspaces.created_at AS "createdAt",
   updated_by AS "updatedBy", updated_at AS "updatedAt"`;
 
+/** A condition on `memberships` and `workspaces`: no admin has deactivated the member. */
+export const IS_NOT_DEACTIVATED = `(
+  NOT EXISTS (
+    SELECT FROM users AS accounts WHERE accounts.id = memberships.user_id AND NOT accounts.is_active
+  ) AND NOT EXISTS (
+    SELECT FROM deactivated_guests AS guests
+    WHERE guests.organization_id = workspaces.organization_id AND guests.user_id = memberships.user_id
+  )
+)`;
+
 /** Defines who has access: joins each workspace to its active memberships. */
-const WORKSPACES_WITH_MEMBERS = `workspaces JOIN memberships
-  ON memberships.workspace_id = workspaces.id AND memberships.status = 'active'`;
+export const WORKSPACES_WITH_MEMBERS = `workspaces JOIN memberships
+  ON memberships.workspace_id = workspaces.id AND memberships.status = 'active'
+  AND ${IS_NOT_DEACTIVATED}`;
 
 const MEMBERSHIP_COLUMNS = `memberships.id AS "membershipId", memberships.role`;
 
@@ -36,7 +47,8 @@ export async function takeChangeSequence(transaction, workspaceId) {
 /** Returns the workspace, deleted or not. `role` and `membershipId` are null for a non-member. */
 export function findWorkspace(database, { workspaceId, userId }) {
   return database.queryRow(
-    `SELECT ${WORKSPACE_COLUMNS}, ${AUTHORSHIP_COLUMNS}, deleted_at AS "deletedAt", access.*
+    `SELECT ${WORKSPACE_COLUMNS}, ${AUTHORSHIP_COLUMNS}, deleted_at AS "deletedAt",
+       organization_id AS "organizationId", access.*
      FROM workspaces
      LEFT JOIN (
        SELECT ${MEMBERSHIP_COLUMNS} FROM ${WORKSPACES_WITH_MEMBERS}
@@ -84,5 +96,26 @@ export async function updateWorkspace(database, workspace) {
        updated_by = $6, updated_at = $7, deleted_at = $8, change_sequence = $9
      WHERE id = $1`,
     [id, name, kind, color, templateKey, updatedBy, updatedAt, deletedAt, workspace.changeSequence],
+  );
+}
+
+/** Returns `{name, memberEmail}` for those of `workspaceIds` that the user can open. */
+export function listAccessibleWorkspaces(database, { userId, workspaceIds }) {
+  return database.queryRows(
+    `SELECT name, memberships.email AS "memberEmail" FROM ${WORKSPACES_WITH_MEMBERS}
+     WHERE user_id = $1 AND workspaces.id = ANY($2) AND deleted_at IS NULL ORDER BY lower(name)`,
+    [userId, workspaceIds],
+  );
+}
+
+/** Adds to the workspace's totals for the UTC day of `at`. */
+export async function recordActivity(database, { workspaceId, changeCount, messageCount, at }) {
+  await database.query(
+    `INSERT INTO workspace_activity AS activity
+       (workspace_id, day, change_count, message_count, last_activity_at)
+     VALUES ($1, ($4::timestamptz AT TIME ZONE 'UTC')::date, $2, $3, $4)
+     ON CONFLICT (workspace_id, day) DO UPDATE SET change_count = activity.change_count + $2,
+       message_count = activity.message_count + $3, last_activity_at = $4`,
+    [workspaceId, changeCount, messageCount, at],
   );
 }

@@ -6,6 +6,7 @@ import {
   requiresConversion,
   validateField,
 } from '@fieldstone/domain';
+import { describeFieldChanges } from '../../audit/describeFieldChanges.js';
 import { convertFieldValues } from '../../tables/convertFieldValues.js';
 import { adjustTableCount, getTableFailure } from './table.js';
 
@@ -27,6 +28,7 @@ function createField(batch, { id, data }) {
   const failure = getTableFailure(table) ?? getCapacityFailure(table);
   if (failure) return failure;
   batch.fields.create(applyRecordUpdate({ id, revisionId: null, conversion: null }, data));
+  batch.auditChange('field.create', { id, name: data.name }, { table: table.name });
   adjustTableCount(batch, { table, counter: 'fieldCount', difference: 1 });
   return null;
 }
@@ -40,11 +42,14 @@ function getUpdateFailure(field, data) {
 async function updateField(batch, { id, data }) {
   const field = batch.fields.get(id);
   if (!field) return failures.notFound;
-  const failure = getTableFailure(batch.tables.get(field.tableId)) ?? getUpdateFailure(field, data);
+  const table = batch.tables.get(field.tableId);
+  const failure = getTableFailure(table) ?? getUpdateFailure(field, data);
   if (failure) return failure;
 
   const previousField = { ...field };
   batch.fields.update(field, applyRecordUpdate({}, data));
+  const changes = describeFieldChanges(previousField, field);
+  if (changes.length > 0) batch.auditChange('field.update', field, { table: table.name, changes });
   if (requiresConversion(previousField, field)) {
     await convertFieldValues(batch, { previousField, field });
   }
@@ -58,6 +63,7 @@ function deleteField(batch, { id }) {
   const table = batch.tables.get(field.tableId);
   if (table.deletedAt) return failures.tableDeleted;
   batch.fields.update(field, { deletedAt: batch.now });
+  batch.auditChange('field.delete', field, { table: table.name });
   adjustTableCount(batch, { table, counter: 'fieldCount', difference: -1 });
   return null;
 }
@@ -70,6 +76,7 @@ function restoreField(batch, { id }) {
   const failure = getTableFailure(table) ?? getCapacityFailure(table);
   if (failure) return failure;
   batch.fields.update(field, { deletedAt: null });
+  batch.auditChange('field.restore', field, { table: table.name });
   adjustTableCount(batch, { table, counter: 'fieldCount', difference: 1 });
   return null;
 }

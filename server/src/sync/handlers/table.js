@@ -33,6 +33,7 @@ function createTable(batch, { id, data }) {
   // The group field is created after its table, so an existing field belongs to another table.
   if (batch.fields.isIdTaken(data.groupFieldId)) return failures.notFound;
   batch.tables.create({ groupFieldId: null, ...data, id, fieldCount: 0, rowCount: 0 });
+  batch.auditChange('table.create', { id, name: data.name });
   return null;
 }
 
@@ -45,14 +46,18 @@ function updateTable(batch, { id, data }) {
     if (groupField?.tableId !== id) return failures.notFound;
     if (groupField.deletedAt) return failures.fieldDeleted;
   }
+  const previousName = table.name;
   batch.tables.update(table, data);
+  if (table.name !== previousName) batch.auditChange('table.rename', table, { previousName });
   return null;
 }
 
 function deleteTable(batch, { id }) {
   const table = batch.tables.get(id);
   if (!table) return failures.notFound;
-  if (!table.deletedAt) batch.tables.update(table, { deletedAt: batch.now });
+  if (table.deletedAt) return null;
+  batch.tables.update(table, { deletedAt: batch.now });
+  batch.auditChange('table.delete', table);
   return null;
 }
 
@@ -62,6 +67,7 @@ function restoreTable(batch, { id }) {
   if (!table.deletedAt) return null;
   if (isWorkspaceFull(batch)) return tooManyTables;
   batch.tables.update(table, { deletedAt: null });
+  batch.auditChange('table.restore', table);
   return null;
 }
 

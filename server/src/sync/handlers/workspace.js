@@ -1,4 +1,5 @@
 import { failures } from '@fieldstone/domain';
+import { scheduleNewWorkspaceMail } from '../../apiKeys/keyAccessMail.js';
 import { addMember } from '../../members/service.js';
 import { lockEmailAddress } from '../../users/queries.js';
 import { announceAccessChange } from '../../workspaces/events.js';
@@ -32,18 +33,27 @@ async function createWorkspace(batch, { data }) {
 
   await addMember(transaction, { workspaceId, email: user.email, role: 'owner' });
   await batch.loadWorkspace();
+  batch.auditChange('workspace.create', batch.workspace);
+  const { organizationId } = batch.workspace;
+  await scheduleNewWorkspaceMail(transaction, { organizationId, workspaceId, userId: user.id });
   await announceToMembers(batch);
   return null;
 }
 
 function updateWorkspace(batch, { data }) {
+  const { workspace } = batch;
+  const previousName = workspace.name;
   batch.updateWorkspace(data);
+  if (workspace.name !== previousName) {
+    batch.auditChange('workspace.rename', workspace, { previousName });
+  }
   return null;
 }
 
 async function setDeletedAt(batch, deletedAt) {
   if (Boolean(batch.workspace.deletedAt) === Boolean(deletedAt)) return null;
   batch.updateWorkspace({ deletedAt });
+  batch.auditChange(deletedAt ? 'workspace.delete' : 'workspace.restore', batch.workspace);
   await announceToMembers(batch);
   return null;
 }
