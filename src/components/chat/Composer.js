@@ -114,14 +114,10 @@ function DraftEditor({
             />
           )}
           {hasFiles && (
-            <View style={styles.files}>
-              <PendingFiles
-                files={draft.files}
-                onRemove={(file) =>
-                  updateFiles((files) => files.filter(({ id }) => id !== file.id))
-                }
-              />
-            </View>
+            <PendingFiles
+              files={draft.files}
+              onRemove={(file) => updateFiles((files) => files.filter(({ id }) => id !== file.id))}
+            />
           )}
           <View style={styles.inputRow}>
             <TextInput
@@ -192,7 +188,6 @@ const useStyles = createStyles(
       boxShadow: shadows.card,
     },
     frameOnCard: { borderColor: colors.border, boxShadow: 'none' },
-    files: { paddingTop: spacing.sm, paddingHorizontal: spacing.sm },
     inputRow: { flexDirection: 'row', alignItems: 'flex-end', paddingRight: spacing.xs },
     input: {
       ...typography.body,

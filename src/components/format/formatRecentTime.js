@@ -10,7 +10,7 @@ function formatWithOptions(date, languageTag, options) {
 }
 
 /** Returns "09:42" or "9:42 AM". */
-export function formatTimeOfDay(time, { languageTag, uses24HourClock }) {
+export function formatClockTime(time, { languageTag, uses24HourClock }) {
   return formatWithOptions(new Date(time), languageTag, {
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
@@ -38,16 +38,11 @@ export function formatRecentTime(time, { now, languageTag, uses24HourClock }) {
   const dayCount = differenceInCalendarDays(now, date);
   const formatDate = (options) => formatWithOptions(date, languageTag, options);
 
-  if (dayCount <= 0) return formatTimeOfDay(date, { languageTag, uses24HourClock });
+  if (dayCount <= 0) return formatClockTime(date, { languageTag, uses24HourClock });
   if (dayCount === 1) return 'Yesterday';
   if (dayCount < 7) return formatDate({ weekday: 'long' });
   const year = isSameYear(date, now) ? undefined : 'numeric';
   return formatDate({ day: 'numeric', month: 'short', year });
-}
-
-/** Returns the time of day alone, such as "09:42". */
-export function formatClockTime(time, timeContext) {
-  return formatRecentTime(time, { ...timeContext, now: time });
 }
 
 /** Returns "09:42" for today, and otherwise the day too, such as "Friday, 09:42". */

@@ -103,6 +103,11 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.boardColumn,
   },
   // The list takes the screen's gutters, so that a swipe and a highlight reach the window's edges.
-  compactPanel: { flex: 1, marginHorizontal: -spacing.md },
+  compactPanel: {
+    flex: 1,
+    marginHorizontal: -spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   covered: { opacity: 0, pointerEvents: 'none' },
 }));

@@ -7,9 +7,10 @@ import { createStyles, getAccentColorForKey, useLayout, useTheme } from '../../t
 import { MessageStamp, StampSpacer } from './MessageStamp.js';
 
 const maximumBubbleWidth = 560;
-const maximumAlbumWidth = 348;
+const maximumAlbumWidth = 380;
+const maximumSingleAttachmentWidth = 320;
 // The avatar, the gutters and the free margin beside a bubble on a phone.
-const compactMarginWidth = 104;
+const compactMarginWidth = 84;
 // A right-to-left line ends on the left, so the stamp cannot share it.
 const rightToLeftPattern = /[\u0590-\u08ff]/;
 
@@ -35,7 +36,10 @@ export function MessageBubble({ message, time, startsGroup, people, commands, se
   const maxWidth = isCompact
     ? Math.min(windowWidth - compactMarginWidth, maximumBubbleWidth)
     : maximumBubbleWidth;
-  const albumWidth = Math.min(maxWidth - spacing.sm, maximumAlbumWidth);
+  const albumWidth = Math.min(
+    maxWidth - spacing.sm,
+    attachmentIds.length > 1 ? maximumAlbumWidth : maximumSingleAttachmentWidth,
+  );
   const openActions = () => commands.openActions(message);
   const shape = [
     styles.bubble,
@@ -84,7 +88,8 @@ export function MessageBubble({ message, time, startsGroup, people, commands, se
           <MessageAttachments
             key={message.id}
             attachmentIds={attachmentIds}
-            width={albumWidth}
+            style={{ width: albumWidth }}
+            fileStyle={styles.file}
             onLongPress={openActions}
           />
         </View>
@@ -122,6 +127,7 @@ const useStyles = createStyles(({ colors, opacities, radii, spacing }) => ({
   deleted: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   author: { marginBottom: spacing.xxs },
   attachments: { marginHorizontal: -spacing.sm, marginTop: spacing.xxs, marginBottom: spacing.xs },
+  file: { paddingHorizontal: spacing.sm },
   topAttachments: { marginTop: -spacing.xs },
   inlineStamp: { position: 'absolute', right: spacing.md, bottom: spacing.sm },
 }));

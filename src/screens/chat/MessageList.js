@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { formatDayHeading, formatTimeOfDay } from '../../components/format/formatRecentTime.js';
+import { formatDayHeading, formatClockTime } from '../../components/format/formatRecentTime.js';
 import { useTimeContext } from '../../components/format/useTimeContext.js';
 import { ErrorState } from '../../components/ui/index.js';
 import { useMessages } from '../../data/chat/useMessages.js';
@@ -76,7 +76,7 @@ function LoadedList({
         {...item}
         {...rowProps}
         dayHeading={startsDay ? formatDayHeading(sentAt, timeContext) : null}
-        time={formatTimeOfDay(sentAt, timeContext)}
+        time={formatClockTime(sentAt, timeContext)}
         isHighlighted={id === highlightedId}
       />
     );

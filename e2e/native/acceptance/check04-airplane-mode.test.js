@@ -1,8 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createVisitsFixture } from '../../support/createVisitsFixture.js';
+import { createChatFixture } from '../../support/createChatFixture.js';
 import { startServer } from '../../support/startServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
+import { addChatSteps } from '../support/openChat.js';
 import { openGrid } from '../support/openGrid.js';
 
 let server;
@@ -12,9 +13,9 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test('a row added in airplane mode is pending, and syncs once the device is online', async () => {
-  const fixture = await createVisitsFixture(server);
-  const app = await openGrid(server, fixture);
+test('a row and a message from airplane mode are pending, then sync once online', async () => {
+  const fixture = await createChatFixture(server);
+  const app = addChatSteps(await openGrid(server, fixture));
   app.setAirplaneMode(true);
 
   await app.pressButton('New row');
@@ -25,8 +26,18 @@ test('a row added in airplane mode is pending, and syncs once the device is onli
   expect(newRow.getByLabelText('Waiting to sync')).toBeOnTheScreen();
   expect(await fixture.owner.getRows(fixture.table)).toHaveLength(1);
 
+  await app.press('tab', 'Chat');
+  await app.sendMessage('Quarry Lane is done');
+
+  expect(await screen.findByLabelText('Waiting to send')).toBeOnTheScreen();
+  expect(await fixture.listBodies()).toEqual([]);
+
   app.setAirplaneMode(false);
 
+  expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
+  expect(await fixture.listBodies()).toEqual(['Quarry Lane is done']);
+  await app.press('tab', 'Tables');
+  await screen.findByLabelText('Quarry Lane yard');
   await waitUntil(() => screen.queryAllByLabelText('Waiting to sync').length === 0);
   expect(await fixture.owner.getRows(fixture.table)).toContainEqual(
     expect.objectContaining({ Site: 'Quarry Lane yard' }),
