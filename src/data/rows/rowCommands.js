@@ -64,9 +64,10 @@ export function updateRows(session, { workspaceId, updates }) {
 /**
  * Like `updateRow` for a form, in which the user sees each failed value. A new value resolves an
  * earlier one of theirs that the server refused as invalid. A value that lost a conflict stays in
- * the failed list. With `restoreDeleted`, the same transaction first restores the row.
+ * the failed list. The same transaction deletes the draft `draftId`, and with `restoreDeleted`
+ * first restores the row.
  */
-export function saveRowForm(session, { workspaceId, restoreDeleted = false, ...update }) {
+export function saveRowForm(session, { workspaceId, draftId, restoreDeleted = false, ...update }) {
   const { rowId, values } = update;
   return writeItems(session, workspaceId, async (transaction) => {
     const failedValuesByRowId = await getFailedValuesByRowId(transaction, [rowId]);
@@ -76,6 +77,7 @@ export function saveRowForm(session, { workspaceId, restoreDeleted = false, ...u
     for (const failedValue of correctedValues) await deleteFailedEntry(transaction, failedValue);
 
     const items = await createUpdateItems(session, transaction, { workspaceId, updates: [update] });
+    if (draftId) await writeDraft(transaction, { workspaceId, draftId, data: null });
     return restoreDeleted ? [{ type: 'row.restore', id: rowId }, ...items] : items;
   });
 }

@@ -24,8 +24,9 @@ beforeEach(async () => {
 
 afterEach(() => session.close());
 
+const readDraft = () => session.database.read((reader) => getDraft(reader, draftId));
+
 describe('createRow with a draftId', () => {
-  const readDraft = () => session.database.read((reader) => getDraft(reader, draftId));
   const createReading = (reading) =>
     createRow(session, { workspaceId, tableId, draftId, values: { [fieldId]: reading } });
 
@@ -62,6 +63,14 @@ describe('saveRowForm', () => {
 
   beforeEach(async () => {
     rowId = await createRow(session, { workspaceId, tableId, values: { [fieldId]: 1 } });
+  });
+
+  test('deletes the draft', async () => {
+    await saveDraft(session, { workspaceId, draftId, data: 'Typed input' });
+
+    await saveReading(2, { draftId });
+
+    expect(await readDraft()).toBeNull();
   });
 
   test('resolves a value that the server refused as invalid', async () => {

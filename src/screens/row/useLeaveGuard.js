@@ -25,11 +25,13 @@ function getSaveQuestion(rowTitle) {
  * Returns `confirmLeave()`, which resolves to true once unsaved input is saved or discarded.
  * Navigation that removes the screen, as Android's back button and the iOS swipe do, asks it too.
  */
-export function useLeaveGuard({ form, saveRow, rowTitle }) {
+export function useLeaveGuard({ form, saveRow, waitForSave, rowTitle }) {
   const confirm = useConfirm();
   const navigation = useNavigation();
 
   async function confirmLeave() {
+    // The input of a running save still counts as unsaved, and would be offered for saving twice.
+    await waitForSave();
     const { hasChanges, hasUnsavedInput } = form.getSnapshot();
     if (hasUnsavedInput) {
       Keyboard.dismiss();

@@ -10,7 +10,8 @@ import { getFilledValues, getRowDraftId, listInvalidFields } from './rowEdits.js
 
 /**
  * Returns `saveRow()`, which resolves to the row's id, or to null when nothing was saved.
- * `onInvalid(field)` receives the first field that blocks a save.
+ * `onInvalid(field)` receives the first field that blocks a save. `waitForSave()` resolves when no
+ * save is running.
  */
 export function useRowSave(source, form, onInvalid) {
   const { workspaceId, table, fields, row, isNew, draftId } = source;
@@ -19,7 +20,7 @@ export function useRowSave(source, form, onInvalid) {
   const showToast = useToast();
   const [isBlocked, setIsBlocked] = useState(false);
   // A second press can arrive before the button renders as busy, and would create a second row.
-  const isSavingRef = useRef(false);
+  const runningSaveRef = useRef(null);
 
   async function writeNewRow(snapshot) {
     const values = getFilledValues(fields, { ...form.rowValues, ...snapshot.changedValues });
@@ -35,8 +36,14 @@ export function useRowSave(source, form, onInvalid) {
 
   async function writeChangedValues(snapshot) {
     const { changedValues: values, rowValues: baseValues } = snapshot;
-    const restoreDeleted = row.isDeleted;
-    await saveRowForm(session, { workspaceId, rowId: row.id, values, baseValues, restoreDeleted });
+    await saveRowForm(session, {
+      workspaceId,
+      rowId: row.id,
+      values,
+      baseValues,
+      draftId,
+      restoreDeleted: row.isDeleted,
+    });
     // Removing the edits before the row is read again would show its old values for a moment.
     await source.reloadRow();
     form.completeSave(snapshot);
@@ -45,8 +52,7 @@ export function useRowSave(source, form, onInvalid) {
 
   const write = useOperation(isNew ? writeNewRow : writeChangedValues);
 
-  async function saveRow() {
-    if (isSavingRef.current) return null;
+  async function validateAndWrite() {
     Keyboard.dismiss();
     const snapshot = form.getSnapshot();
     const [invalidField] = listInvalidFields(fields, snapshot.activeEdits, form.rowValues);
@@ -57,9 +63,7 @@ export function useRowSave(source, form, onInvalid) {
       return null;
     }
 
-    isSavingRef.current = true;
     const { isOk, result: rowId } = await write.run(snapshot);
-    isSavingRef.current = false;
     if (!isOk) {
       haptics.playError();
       return null;
@@ -68,5 +72,21 @@ export function useRowSave(source, form, onInvalid) {
     return rowId;
   }
 
-  return { saveRow, isBlocked, isSaving: write.isRunning, errorMessage: write.errorMessage };
+  function saveRow() {
+    if (runningSaveRef.current) return Promise.resolve(null);
+    runningSaveRef.current = validateAndWrite().finally(() => {
+      runningSaveRef.current = null;
+    });
+    return runningSaveRef.current;
+  }
+
+  const waitForSave = async () => runningSaveRef.current;
+
+  return {
+    saveRow,
+    waitForSave,
+    isBlocked,
+    isSaving: write.isRunning,
+    errorMessage: write.errorMessage,
+  };
 }
