@@ -33,7 +33,7 @@ export function useConnection() {
  * `lastSyncedAt` is null until the first sync after a sign-in has finished.
  */
 export function useSyncStatus(workspaceId) {
-  const { data: counts = noUnsentWork } = useLiveQuery({
+  const { data: counts = noUnsentWork, isPending } = useLiveQuery({
     key: ['unsentWork', workspaceId],
     topics: ['outbox', 'messageOutbox', 'failures', 'drafts', 'uploads'],
     workspaceId,
@@ -41,6 +41,7 @@ export function useSyncStatus(workspaceId) {
   });
   return {
     ...counts,
+    isCounting: isPending,
     connection: useConnection(),
     isSyncing: useSelector((state) => state.sync.isSyncing),
     errorMessage: useSelector((state) => selectConnectionState(state).errorMessage),

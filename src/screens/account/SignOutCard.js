@@ -77,6 +77,7 @@ export function SignOutCard({ email }) {
         icon="logout"
         variant="dangerOutline"
         loading={isRunning}
+        disabled={status.isCounting}
         onPress={signOut}
         style={[styles.button, !isCompact && styles.narrowButton]}
       />
