@@ -62,7 +62,7 @@ export function MemberRow({ workspace, member, isEditable }) {
   const { label, color } = roleDetails[member.role];
   const subtitle = isInvited ? 'Hasn’t signed in yet' : member.displayName && member.email;
   const role = (
-    <View style={[styles.role, columnStyles.role]}>
+    <View style={[styles.role, columnStyles.role, isRoleBelowName && styles.pillsBelowName]}>
       {isEditable ? (
         <RoleMenu key={member.id} workspace={workspace} member={member} />
       ) : (
