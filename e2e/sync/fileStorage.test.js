@@ -6,16 +6,26 @@ import { deleteMessage, sendMessage } from '../../src/data/chat/messageCommands.
 import { saveDraft } from '../../src/data/drafts/drafts.js';
 import { discardFailedChange } from '../../src/data/sync/failedChangeCommands.js';
 import { countUnsentWork } from '../../src/data/sync/syncQueries.js';
-import { evictFiles } from '../../src/sync/files/fileStorage.js';
+import { evictCachedFiles } from '../../src/database/fileCache.js';
+import { deleteRowsAndFiles } from '../../src/sync/files/fileStorage.js';
 import { createPhoto } from '../support/createPhoto.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { setUpFileScenarios } from './support/setUpFileScenarios.js';
 
 const createScenario = setUpFileScenarios();
 
+function evictFiles(session, limits) {
+  return deleteRowsAndFiles(session, (transaction) => evictCachedFiles(transaction, limits));
+}
+
 async function expectFileNames(device, names) {
   await waitUntil(() => device.listFileNames().length === names.length);
   expect(device.listFileNames()).toEqual(names);
+}
+
+async function listIds({ device, workspaceId }, kind) {
+  const { entries } = await device.read(listWorkspaceAttachments, { workspaceId, kind, limit: 9 });
+  return entries.map(({ id }) => id);
 }
 
 async function uploadFile(device, options) {
@@ -145,22 +155,26 @@ test('signing out with Discard erases every file', async () => {
 });
 
 test('a workspace lists its photos apart from its other files, unsent ones first', async () => {
-  const { device, workspaceId } = await createScenario();
+  const scenario = await createScenario();
+  const { device } = scenario;
   const photo = await uploadFile(device, { name: 'Roof.jpg', bytes: await createPhoto() });
   const sentFile = await uploadFile(device);
   await device.synchronize();
   device.setOnline(false);
   const unsentFile = await device.attachFile();
 
-  async function listIds(kind) {
-    const { entries } = await device.read(listWorkspaceAttachments, {
-      workspaceId,
-      kind,
-      limit: 9,
-    });
-    return entries.map(({ id }) => id);
-  }
+  expect(await listIds(scenario, 'photos')).toEqual([photo.id]);
+  expect(await listIds(scenario, 'files')).toEqual([unsentFile.id, sentFile.id]);
+});
 
-  expect(await listIds('photos')).toEqual([photo.id]);
-  expect(await listIds('files')).toEqual([unsentFile.id, sentFile.id]);
+test('a workspace lists a message’s file, and not one that was removed from its row', async () => {
+  const scenario = await createScenario();
+  const { device, workspaceId } = scenario;
+  await uploadFile(device);
+  const file = await device.pickFile();
+  await device.run(sendMessage, { workspaceId, body: '', mentions: [], files: [file] });
+
+  await device.setFiles([]);
+
+  expect(await listIds(scenario, 'files')).toEqual([file.id]);
 });

@@ -8,6 +8,7 @@ const syncedTables = [
   'latest_rows',
   'message_index',
   'notification_index',
+  'attachment_uses',
 ];
 
 /** Deletes everything that the device holds of a workspace, except its failed entries. */

@@ -1,5 +1,6 @@
 import { normalizeSearchText, splitMessageBody } from '@fieldstone/domain';
 
+import { storeAttachmentUses } from './attachmentUses.js';
 import { splitIntoChunks } from './collections.js';
 import { getProjectedRecords } from './rows.js';
 
@@ -22,7 +23,13 @@ export function getMessages(reader, messageIds) {
 /** Brings `message_index` in line with the server's messages and the outbox. */
 export async function indexMessages(transaction, workspaceId, messageIds) {
   for (const chunk of splitIntoChunks(messageIds, messagesPerStep)) {
-    const messages = [...(await getMessages(transaction, chunk)).values()];
+    const messagesById = await getMessages(transaction, chunk);
+    const messages = [...messagesById.values()];
+    const uses = chunk.map((id) => ({
+      id,
+      attachmentIds: messagesById.get(id)?.attachmentIds ?? [],
+    }));
+    await storeAttachmentUses(transaction, workspaceId, uses);
     const removedEntries = await transaction.getAll(
       `DELETE FROM message_index WHERE id IN (SELECT value FROM json_each(?))
        RETURNING row_id AS rowId`,

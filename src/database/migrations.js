@@ -173,4 +173,15 @@ export const migrations = [
     data TEXT NOT NULL
   );
   `,
+  `
+  -- A projection: the attachments that each live row and message holds.
+  CREATE TABLE attachment_uses (
+    record_id TEXT NOT NULL,
+    attachment_id TEXT NOT NULL,
+    workspace_id TEXT NOT NULL,
+    table_id TEXT,
+    PRIMARY KEY (record_id, attachment_id)
+  ) WITHOUT ROWID;
+  CREATE INDEX attachment_uses_by_attachment ON attachment_uses (attachment_id);
+  `,
 ];

@@ -1,5 +1,6 @@
 import { convertValue, fieldTypes, getComparableValue } from '@fieldstone/domain';
 
+import { storeAttachmentUses } from './attachmentUses.js';
 import { groupBy, splitIntoChunks } from './collections.js';
 import { getProjectedRecords } from './rows.js';
 import { getStructureRecord, listStructureRecords } from './structure.js';
@@ -31,7 +32,7 @@ export async function indexRows(transaction, workspaceId, rowIds, knownServerRow
     const liveRows = [...rows.values()].filter((row) => !row.deletedAt);
     const absentIds = chunk.filter((id) => !rows.has(id) || rows.get(id).deletedAt);
 
-    await removeFromIndex(transaction, absentIds);
+    await removeFromIndex(transaction, workspaceId, absentIds);
     for (const [tableId, tableRows] of groupBy(liveRows, (row) => row.tableId)) {
       await addToIndex(transaction, tableId, tableRows);
     }
@@ -49,8 +50,10 @@ export async function listIndexedRowIds(reader, tableId) {
   return rows.map((row) => row.id);
 }
 
-async function removeFromIndex(transaction, rowIds) {
+async function removeFromIndex(transaction, workspaceId, rowIds) {
   if (rowIds.length === 0) return;
+  const uses = rowIds.map((id) => ({ id, attachmentIds: [] }));
+  await storeAttachmentUses(transaction, workspaceId, uses);
   await transaction.run('DELETE FROM row_index WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(rowIds),
   ]);
@@ -69,6 +72,14 @@ async function addToIndex(transaction, tableId, rows) {
      SELECT ?, value ->> 0, value ->> 1, jsonb(value -> 2), value ->> 3 FROM json_each(?)`,
     [table.key, JSON.stringify(tuples)],
   );
+
+  const fileFields = fields.filter(({ type }) => type === 'file');
+  const uses = rows.map(({ id, values }) => ({
+    id,
+    tableId,
+    attachmentIds: fileFields.flatMap((field) => convertValue(field, values[field.id]?.data) ?? []),
+  }));
+  await storeAttachmentUses(transaction, table.workspaceId, uses);
 
   const words = listDictionaryWords(tuples.map(([, , , searchText]) => searchText).join('\n'));
   await transaction.run(

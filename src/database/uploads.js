@@ -52,6 +52,28 @@ export function registerUploads(transaction, workspaceId, ids) {
   );
 }
 
+/**
+ * Registers the cached originals of these `attachment.create` items again. After a restore from a
+ * backup the server has lost the content together with the record.
+ */
+export async function registerCachedFiles(transaction, items) {
+  if (items.length === 0) return;
+  await changeUploads(
+    transaction,
+    `INSERT OR IGNORE INTO uploads
+       (id, workspace_id, state, path, name, mime, bytes, width, height, created_at)
+     SELECT attachment_id, workspace_id, 'registered', cached_files.path, value ->> '$.data.name',
+       value ->> '$.data.mime', bytes, value ->> '$.data.width', value ->> '$.data.height',
+       strftime('%Y-%m-%dT%H:%M:%fZ', used_at / 1000, 'unixepoch')
+     FROM json_each(?) JOIN cached_files ON attachment_id = value ->> 'id'
+     WHERE variant = 'original'`,
+    [JSON.stringify(items)],
+  );
+  await transaction.run(
+    "DELETE FROM cached_files WHERE variant = 'original' AND attachment_id IN (SELECT id FROM uploads)",
+  );
+}
+
 /** Queues each registered file whose `attachment.create` the server has accepted. */
 export function queueAcceptedUploads(transaction) {
   return changeUploads(

@@ -1,11 +1,14 @@
 import { appendToOutbox } from '../database/outbox.js';
 import { refreshProjections } from '../database/refreshProjections.js';
+import { registerCachedFiles } from '../database/uploads.js';
 
 /** The device's one write path: appends push items to the outbox and updates what the user sees. */
 export async function enqueueItems(transaction, workspaceId, items) {
   if (items.length === 0) return;
   const targets = await appendToOutbox(transaction, workspaceId, items);
   await refreshProjections(transaction, workspaceId, targets);
+  const attachmentItems = items.filter(({ type }) => type === 'attachment.create');
+  await registerCachedFiles(transaction, attachmentItems);
 }
 
 /**

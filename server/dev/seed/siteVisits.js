@@ -91,11 +91,11 @@ function createVisit(index) {
     status,
     getDay(dayOffset),
     hasReading ? reading : null,
+    photosByVisitIndex[index] ?? null,
     pickItem(technicians, index),
     pickItem(workTypes, index),
     status === 'Blocked' || index % 9 === 0,
     notes,
-    photosByVisitIndex[index] ?? null,
   ];
 }
 
@@ -138,6 +138,7 @@ export const siteVisits = {
         defineStatus(),
         defineDate('Visit date'),
         defineNumber('Meter reading', { decimals: 1, min: 0 }),
+        defineFile('Photos'),
         defineList('Technician', { 'Marco Rossi': orange, 'Priya Nair': red, 'Anna Weber': blue }),
         defineList(
           'Work',
@@ -152,7 +153,6 @@ export const siteVisits = {
         ),
         defineCheckbox('Follow-up needed'),
         defineText('Notes', { multiline: true }),
-        defineFile('Photos'),
       ],
       rows: Array.from({ length: VISIT_COUNT }, (_, index) => createVisit(index)),
     },

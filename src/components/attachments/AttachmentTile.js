@@ -11,7 +11,7 @@ function CornerMark({ icon, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.mark, style]}>
-      <Icon name={icon} size="xs" color={mediaColors.text} />
+      <Icon name={icon} size="sm" color={mediaColors.text} />
     </View>
   );
 }
@@ -64,8 +64,8 @@ export function AttachmentTile({ attachmentId, onOpen, onRemove, onLongPress, st
 
 const useStyles = createStyles(({ radii, sizes, spacing }) => ({
   center: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  mark: { padding: spacing.xs, borderRadius: radii.round, backgroundColor: mediaColors.scrim },
-  waitingMark: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
+  mark: { padding: spacing.xxs, borderRadius: radii.round, backgroundColor: mediaColors.scrim },
+  waitingMark: { position: 'absolute', left: spacing.xs, top: spacing.xs },
   // The target reaches past the corner, so that it leaves the tile's middle to the tile.
   removeButton: {
     position: 'absolute',

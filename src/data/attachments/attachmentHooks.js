@@ -6,18 +6,21 @@ import { getFileTopic } from '../../database/uploads.js';
 import { useSession } from '../runtime/RuntimeContext.js';
 import { useLiveQuery } from '../runtime/useLiveQuery.js';
 import { fetchFile } from './attachmentCommands.js';
-import { getAttachments, listUploads, listWorkspaceAttachments } from './attachmentQueries.js';
+import { listUploads, listWorkspaceAttachments } from './attachmentQueries.js';
+import { loadAttachments } from './loadAttachments.js';
 
 // A list row that scrolls back into view then draws its thumbnails in its first frame.
 const retentionTime = 60_000;
 const subscribeToNothing = () => () => {};
 
-/** `data` is one `AttachmentView` for each of `ids`. */
+/** `data` is one `AttachmentView` for each of `ids`, and undefined while there are none. */
 export function useAttachments(ids) {
+  const session = useSession();
   return useLiveQuery({
     key: ['attachments', ids],
     topics: ['attachments', ...ids.map(getFileTopic)],
-    read: (reader) => getAttachments(reader, ids),
+    queryFn: () => loadAttachments(session.database, ids),
+    enabled: ids.length > 0,
     gcTime: retentionTime,
   });
 }
@@ -41,7 +44,7 @@ export function useUploads(workspaceId) {
 export function useWorkspaceAttachments({ workspaceId, kind, search, limit }) {
   return useLiveQuery({
     key: ['workspaceAttachments', workspaceId, kind, search, limit],
-    topics: ['attachments', 'uploads'],
+    topics: ['attachments', 'attachmentUses', 'uploads', 'structure'],
     workspaceId,
     read: (reader) => listWorkspaceAttachments(reader, { workspaceId, kind, search, limit }),
     placeholderData: keepPreviousData,

@@ -1,3 +1,4 @@
+import { isAttachmentUsedSql } from '../../database/attachmentUses.js';
 import { indexById } from '../../database/collections.js';
 import { getCachedFiles } from '../../database/fileCache.js';
 import { getUploads, listUnsentUploads } from '../../database/uploads.js';
@@ -113,7 +114,7 @@ export async function listUploads(reader, workspaceId) {
 
 /**
  * Returns `{ entries, totalCount }`: the `{ id, createdAt }` of a workspace's newest `limit` photos
- * or other files, unsent ones included.
+ * or other files that a message or a row holds, unsent ones included.
  *
  * @param {'photos' | 'files'} parameters.kind
  */
@@ -129,7 +130,7 @@ export async function listWorkspaceAttachments(reader, { workspaceId, kind, sear
        SELECT id, name, created_at, mime LIKE 'image/%' FROM uploads
        WHERE workspace_id = ?1 AND state != 'discarded')
      SELECT id, created_at AS createdAt, count(*) OVER () AS totalCount FROM attachments
-     WHERE is_photo = ?2 AND instr(lower(name), lower(?3))
+     WHERE is_photo = ?2 AND instr(lower(name), lower(?3)) AND ${isAttachmentUsedSql}
      ORDER BY created_at DESC, id DESC LIMIT ?4`,
     [workspaceId, kind === 'photos' ? 1 : 0, search.trim(), limit],
   );

@@ -5,6 +5,7 @@ import { listMissingThumbnails } from '../../database/fileCache.js';
 import { queueTopics } from '../../database/queues.js';
 import { createTransfers } from './createTransfers.js';
 import { downloadFile } from './downloadFile.js';
+import { getExportDirectory } from './filePaths.js';
 import { runFileLoop } from './fileSaga.js';
 import { deleteObsoleteFiles, deleteOrphanedFiles } from './fileStorage.js';
 import { uploadNextFile } from './uploadNextFile.js';
@@ -74,6 +75,16 @@ export function createFileSync(session, { runSaga, timing }) {
     return downloadsByKey.get(key);
   }
 
+  async function downloadExport({ name, ...request }) {
+    const directory = getExportDirectory(session.storageId);
+    const path = `${directory}/${name}`;
+    await adapters.fileSystem.deleteDirectory(directory);
+    await transfers.run({}, (transfer) =>
+      getFileApi().downloadExport({ ...request, path }, transfer),
+    );
+    return path;
+  }
+
   async function downloadThumbnails() {
     const attachments = await database.read((reader) =>
       listMissingThumbnails(reader, offlinePhotoCount),
@@ -138,6 +149,12 @@ export function createFileSync(session, { runSaga, timing }) {
 
     /** Resolves to the path of a variant (see `CachedFile`), downloading it if necessary. */
     download,
+
+    /**
+     * Streams `{ url, parameters }` to a file called `name`, and resolves to its path. The file is
+     * deleted by the next export, and as an orphan when a session starts or ends.
+     */
+    downloadExport: (request) => trackTask(downloadExport(request)),
 
     /** Resolves when no task is using the database any more. */
     async stop() {

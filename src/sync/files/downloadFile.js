@@ -1,7 +1,7 @@
 import { createUnexpectedResponseError } from '../../api/ApiError.js';
 import { storeCachedFile, touchCachedFile } from '../../database/fileCache.js';
 import { getFilePath, splitFileName } from './filePaths.js';
-import { deleteFile, evictFiles } from './fileStorage.js';
+import { addToCache, deleteFile } from './fileStorage.js';
 import { detectImageType, headerLength } from './imageTypes.js';
 
 function getVariantName({ name }, variant) {
@@ -36,11 +36,10 @@ export async function downloadFile(session, { fileApi, transfers }, { attachment
     if (!(await isExpectedContent(fileSystem, attachment, file))) {
       throw createUnexpectedResponseError(200);
     }
-    await database.write((transaction) => storeCachedFile(transaction, file, clock.now()));
+    await addToCache(session, (transaction) => storeCachedFile(transaction, file, clock.now()));
   } catch (error) {
     await deleteFile(session, path);
     throw error;
   }
-  await evictFiles(session);
   return path;
 }

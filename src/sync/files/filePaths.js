@@ -10,6 +10,10 @@ export function getUserDirectory(storageId) {
   return `attachments/${storageId}`;
 }
 
+export function getExportDirectory(storageId) {
+  return `${getUserDirectory(storageId)}/export`;
+}
+
 /**
  * Each file has a directory of its own and keeps its name there, because the share sheet and the
  * system viewer show it. The name comes from another user, so it is reduced to one safe segment.

@@ -9,7 +9,7 @@ import { getParentDirectory, getUserDirectory } from './filePaths.js';
 
 const megabyte = 1024 * 1024;
 
-export const cacheLimits = Object.freeze({
+const cacheLimits = Object.freeze({
   thumbnailBytes: 200 * megabyte,
   fileBytes: 500 * megabyte,
 });
@@ -26,8 +26,12 @@ export async function deleteRowsAndFiles(session, deleteRows) {
   for (const { path } of await session.database.write(deleteRows)) await deleteFile(session, path);
 }
 
-export function evictFiles(session, limits = cacheLimits) {
-  return deleteRowsAndFiles(session, (transaction) => evictCachedFiles(transaction, limits));
+/** Runs `storeFile(transaction)`, and evicts what then exceeds the cache's limits. */
+export function addToCache(session, storeFile) {
+  return deleteRowsAndFiles(session, async (transaction) => {
+    await storeFile(transaction);
+    return evictCachedFiles(transaction, cacheLimits);
+  });
 }
 
 export function deleteObsoleteFiles(session) {

@@ -7,7 +7,7 @@ import {
   setUploadState,
 } from '../../database/uploads.js';
 import { accessEnded } from '../workspaceList.js';
-import { evictFiles } from './fileStorage.js';
+import { addToCache } from './fileStorage.js';
 
 const transientStatuses = [401, 408, 429];
 
@@ -64,7 +64,10 @@ export async function uploadNextFile(session, connection) {
     await database.write((transaction) => setUploadState(transaction, upload.id, change));
     return true;
   }
-  await database.write((transaction) => completeUpload(transaction, upload, adapters.clock.now()));
-  await evictFiles(session);
+  await addToCache(session, (transaction) =>
+    completeUpload(transaction, upload, adapters.clock.now()),
+  );
+  // The server sends no event to the session that uploaded.
+  session.requestSync({ workspaceId: upload.workspaceId });
   return true;
 }

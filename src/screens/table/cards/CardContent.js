@@ -56,12 +56,12 @@ function FileCount({ count }) {
 /** `summary` comes from `useCardSummary`. `editor` is the member who last changed the row. */
 export function CardContent({ summary, editor, hasMoveButton }) {
   const styles = useStyles();
-  const { title, details, choices, date, attachmentIds, commentCount, syncState } = summary;
+  const { title, details, choices, date, fileCount, commentCount, syncState } = summary;
   const hiddenChoiceCount = choices.length - maximumPillCount;
 
   return (
     <View style={styles.content}>
-      {attachmentIds.length > 0 && <CardCover attachmentIds={attachmentIds} />}
+      {summary.hasCover && <CardCover photo={summary.coverPhoto} />}
       <AppText variant="itemTitle" numberOfLines={2} style={hasMoveButton && styles.besideButton}>
         {title}
       </AppText>
@@ -83,7 +83,7 @@ export function CardContent({ summary, editor, hasMoveButton }) {
             {date}
           </AppText>
         </View>
-        {attachmentIds.length > 0 && <FileCount count={attachmentIds.length} />}
+        {fileCount > 0 && <FileCount count={fileCount} />}
         <CommentCount count={commentCount} />
         <SyncMark state={syncState} />
         {editor && <Avatar name={getMemberName(editor)} colorKey={editor.userId} size={24} />}

@@ -1,18 +1,15 @@
 import { Thumbnail } from '../../../components/attachments/AttachmentThumbnail.js';
-import { useAttachments } from '../../../data/attachments/attachmentHooks.js';
 import { createStyles } from '../../../theme/index.js';
 
-const coverHeight = 88;
+/** The height that a cover adds to a card. */
+export const coverSpace = 92;
 
-/** The first photo among `attachmentIds`. Its space is held while they load, as most are photos. */
-export function CardCover({ attachmentIds }) {
+/** `photo` is undefined while it loads. */
+export function CardCover({ photo }) {
   const styles = useStyles();
-  const { data: attachments } = useAttachments(attachmentIds);
-  const photo = attachments?.find(({ isPhoto }) => isPhoto);
-  if (attachments && !photo) return null;
   return <Thumbnail attachment={photo} style={styles.cover} />;
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  cover: { height: coverHeight, marginBottom: spacing.xs },
+  cover: { height: coverSpace - spacing.sm, marginBottom: spacing.xs },
 }));

@@ -6,6 +6,7 @@ import { describeCommentCount } from '../../../components/values/CommentCount.js
 import { syncStateLabels } from '../../../components/values/SyncMark.js';
 import { createStyles } from '../../../theme/index.js';
 import { CardContent } from './CardContent.js';
+import { coverSpace } from './CardCover.js';
 import { liftDelay } from './useCardDrag.js';
 import { useCardSummary } from './useCardSummary.js';
 
@@ -69,7 +70,7 @@ export const RowCard = memo(function RowCard({
           icon="dots-horizontal"
           accessibilityLabel={`Move ${title} to`}
           onPress={requestMove}
-          style={styles.moveButton}
+          style={[styles.moveButton, summary.hasCover && { top: coverSpace }]}
         />
       )}
     </View>

@@ -1,4 +1,5 @@
 import { getSelectedChoices, useValueFormatter } from '../../../components/values/formatValue.js';
+import { useAttachments } from '../../../data/attachments/attachmentHooks.js';
 import { getRowSyncState, selectCardFields } from './cardSummary.js';
 
 // A card shows two lines at most, and laying out a 20,000-character note is slow.
@@ -8,6 +9,9 @@ const maximumTextLength = 160;
 export function useCardSummary({ row, fields, groupFieldId }) {
   const formatValue = useValueFormatter();
   const cardFields = selectCardFields(row, fields, groupFieldId);
+  const attachmentIds = cardFields.fileFields.flatMap((field) => row.values[field.id] ?? []);
+  const { data: attachments } = useAttachments(attachmentIds);
+  const coverPhoto = attachments?.find(({ isPhoto }) => isPhoto);
 
   function formatField(field) {
     const text = field ? formatValue(field, row.values[field.id]) : '';
@@ -22,7 +26,10 @@ export function useCardSummary({ row, fields, groupFieldId }) {
       getSelectedChoices(field, row.values[field.id]),
     ),
     commentCount: row.commentCount,
-    attachmentIds: cardFields.fileFields.flatMap((field) => row.values[field.id] ?? []),
+    fileCount: attachmentIds.length,
+    coverPhoto,
+    // Most attachments are photos, so a card holds the cover's space while they load.
+    hasCover: attachments ? Boolean(coverPhoto) : attachmentIds.length > 0,
     syncState: getRowSyncState(row),
   };
 }
