@@ -5,6 +5,7 @@ import {
 } from '../../src/data/sync/failedChangeCommands.js';
 import { updateField } from '../../src/data/tables/fieldCommands.js';
 import { listFields } from '../../src/data/tables/tableQueries.js';
+import { createValueItems } from '../support/createApiUser.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { createChoice, initialValues, setUpScenarios } from './support/setUpScenarios.js';
 
@@ -34,6 +35,22 @@ describe('a value that lost a conflict', () => {
 
     expect(await device.listFailedChanges()).toMatchObject([
       { code: 'conflict', values: [{ data: 'Earlier', current: { data: 'Later' } }] },
+    ]);
+  });
+
+  test('has no current value until the winning one has been pulled', async () => {
+    const { device, owner, row } = await createScenario();
+    device.setOnline(false);
+    await device.setValues(row, { Notes: 'Earlier' });
+    const later = new Date(Date.now() + 60_000).toISOString();
+    await owner.push(row.table.workspaceId, createValueItems(row, { Notes: 'Later' }, later));
+    device.intercept('/sync/pull', () => null);
+
+    device.setOnline(true);
+    await waitUntil(async () => (await device.listFailedChanges()).length === 1);
+
+    expect(await device.listFailedChanges()).toMatchObject([
+      { code: 'conflict', values: [{ data: 'Earlier', current: null }] },
     ]);
   });
 

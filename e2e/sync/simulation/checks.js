@@ -1,10 +1,16 @@
-import { areValuesEqual } from '@fieldstone/domain';
+import { areValuesEqual, getItemTarget } from '@fieldstone/domain';
 
 import { groupBy } from '../../../src/database/collections.js';
+import { isReadStateItem } from '../../../src/database/queues.js';
 
 const format = (value) => JSON.stringify(value);
 const getValueKey = ({ rowId, fieldId }) => `${rowId}/${fieldId}`;
 const isValueItem = (item) => item.type === 'value.set';
+
+// The ledger does not see the socket, so `chatChecks` follows new messages. Read markers coalesce.
+const isAlwaysPushed = (item) => item.type !== 'message.create' && !isReadStateItem(item);
+// An erasure does not wait for the message queue's answer, so its items may be applied and listed.
+const isSettledOnce = (item) => !['message', 'attachment'].includes(getItemTarget(item).recordType);
 
 /** Returns the items of `items` that `otherItems` lacks, counting repetitions. */
 function subtractItems(items, otherItems) {
@@ -12,7 +18,7 @@ function subtractItems(items, otherItems) {
   return items.filter((item) => !unmatchedItems.get(format(item))?.pop());
 }
 
-function listRefusedEntries({ failedEntries, ledger }) {
+export function listRefusedEntries({ failedEntries, ledger }) {
   return [...failedEntries, ...ledger.resolvedEntries];
 }
 
@@ -27,7 +33,7 @@ function listRecordDifferences(actualRecords, expectedRecords) {
     .map(([actual, expected]) => `has ${format(actual)}, expected ${format(expected)}`);
 }
 
-function checkEachDevice(checkDevice) {
+export function checkEachDevice(checkDevice) {
   return (outcome) =>
     outcome.devices.flatMap((device) =>
       checkDevice(device, outcome).map((violation) => `${device.name} ${violation}`),
@@ -39,7 +45,7 @@ function listDroppedChanges(device, { serverRecords }) {
     (item) => item.type.endsWith('.create') && !serverRecords.has(item.id),
   );
   return [
-    ...subtractItems(device.ledger.savedItems, listSettledItems(device)),
+    ...subtractItems(device.ledger.savedItems.filter(isAlwaysPushed), listSettledItems(device)),
     ...missingCreates,
   ].map((item) => `dropped ${format(item)}`);
 }
@@ -58,7 +64,7 @@ function listCollateralFailures(device) {
 
 function listRepeatedEffects(outcome) {
   const listRepetitions = checkEachDevice((device) => [
-    ...subtractItems(listSettledItems(device), device.ledger.savedItems).map(
+    ...subtractItems(listSettledItems(device).filter(isSettledOnce), device.ledger.savedItems).map(
       (item) => `settled ${format(item)} more often than it was saved`,
     ),
     ...[...device.ledger.answersByBatchId]
@@ -103,7 +109,7 @@ function listUnrecoverableValues({ appliedItems }, { serverRecords, history }) {
 }
 
 /**
- * The sync protocol's six guarantees in order, and the row index. Each takes the result of
+ * The sync protocol's six guarantees in order, and the indexes. Each takes the result of
  * `readOutcome` and returns a description of every violation.
  *
  * @type {Record<string, (outcome: object) => string[]>}
@@ -117,5 +123,5 @@ export const checks = {
   ),
   devicesConverge: checkEachDevice(listDivergences),
   overwrittenValuesAreRecoverable: checkEachDevice(listUnrecoverableValues),
-  rowIndexEqualsRebuild: checkEachDevice(({ indexDifferences }) => indexDifferences),
+  indexesEqualRebuild: checkEachDevice(({ indexDifferences }) => indexDifferences),
 };

@@ -34,7 +34,10 @@ async function createAccount({ server, creator, workspaceId }, role) {
 
 async function addParticipant(world, account) {
   const index = world.participants.length;
-  const device = await startDevice(world.server, { platform: index % 2 ? 'ios' : 'android' });
+  const device = await startDevice(world.server, {
+    platform: index % 2 ? 'ios' : 'android',
+    timing: { acknowledgementTimeout: 200 },
+  });
   const ledger = createLedger(device);
   world.participants.push({ name: `device ${index}`, device, ledger, account });
   await device.signIn(account.user);

@@ -1,12 +1,24 @@
+import { getMessageWindow } from '../../../src/data/chat/messageQueries.js';
 import { listFields, listTables } from '../../../src/data/tables/tableQueries.js';
 import { listMembers } from '../../../src/data/members/memberQueries.js';
 import { listFailedEntries } from '../../../src/database/failedEntries.js';
+import { createReadMarkerRecord } from '../../../src/database/readMarkers.js';
 import { getStructureRecord } from '../../../src/database/structure.js';
+import { listUnsentUploads } from '../../../src/database/uploads.js';
 import { listRowViews } from '../support/deviceQueries.js';
 import { listIndexDifferences } from '../support/listIndexDifferences.js';
 import { queryDatabase } from '../support/serverDatabase.js';
 
-const recordCollections = ['members', 'tables', 'fields', 'rows'];
+const recordCollections = [
+  'members',
+  'tables',
+  'fields',
+  'rows',
+  'attachments',
+  'messages',
+  'notifications',
+];
+const wholeThread = { olderCount: 100_000, newerCount: 0 };
 
 /** Returns a Map from id to record. */
 async function pullAllRecords(user, workspaceId) {
@@ -15,7 +27,12 @@ async function pullAllRecords(user, workspaceId) {
   while (page.hasMore) {
     const since = page.cursor ? `&since=${encodeURIComponent(page.cursor)}` : '';
     page = await user.request('GET', `/sync/pull?workspaceId=${workspaceId}${since}`);
-    for (const record of [page.workspace, ...recordCollections.flatMap((name) => page[name])]) {
+    const pageRecords = [
+      page.workspace,
+      ...recordCollections.flatMap((name) => page[name]),
+      ...page.readMarkers.map((marker) => createReadMarkerRecord(workspaceId, marker)),
+    ];
+    for (const record of pageRecords) {
       records.set(record.id, record);
     }
   }
@@ -25,6 +42,23 @@ async function pullAllRecords(user, workspaceId) {
 async function readPulledRecords(reader) {
   const records = await reader.getAll('SELECT id, data FROM server_records');
   return new Map(records.map(({ id, data }) => [id, JSON.parse(data)]));
+}
+
+/** Returns the delivered messages of every thread, each with its `index` on screen. */
+async function readDisplayedMessages(reader, workspaceId) {
+  const threads = await reader.getAll(
+    "SELECT DISTINCT nullif(row_id, '') AS rowId FROM message_index",
+  );
+  const displayedMessages = [];
+  for (const { rowId } of threads) {
+    const { messages } = await getMessageWindow(reader, { workspaceId, rowId }, wholeThread);
+    displayedMessages.push(
+      ...messages
+        .filter((message) => message.delivery !== 'failed')
+        .map((message, index) => ({ ...message, index, isOwn: null, delivery: null })),
+    );
+  }
+  return displayedMessages;
 }
 
 /** Returns a Map from id to each record on screen, without what differs by device or by user. */
@@ -37,6 +71,7 @@ async function readDisplayedRecords(reader, workspaceId) {
     records.push(table, ...(await listFields(reader, table.id)));
     records.push(...(await listRowViews(reader, table.id)));
   }
+  records.push(...(await readDisplayedMessages(reader, workspaceId)));
   return new Map(
     records.map((record) => [record.id, { ...record, key: null, failedFieldIds: null }]),
   );
@@ -51,6 +86,7 @@ async function readDeviceOutcome({ name, device, ledger, account }, { workspaceI
     appliedItems: ledger.listAppliedItems(),
     outboxEntries: await device.read((reader) => reader.getAll('SELECT items FROM outbox')),
     failedEntries: await device.read(listFailedEntries),
+    unsentUploads: await device.read(listUnsentUploads),
     pulledRecords: await device.read(readPulledRecords),
     fullPullRecords: isMember ? await pullAllRecords(account.user, workspaceId) : new Map(),
     displayedRecords: await device.read(readDisplayedRecords, workspaceId),
@@ -61,8 +97,16 @@ async function readDeviceOutcome({ name, device, ledger, account }, { workspaceI
 /** Reads everything that the checks compare, once every device is idle. */
 export async function readOutcome(world) {
   const { server, creator, workspaceId, participants } = world;
+  const serverRecords = await pullAllRecords(creator, workspaceId);
   return {
-    serverRecords: await pullAllRecords(creator, workspaceId),
+    serverRecords,
+    serverMessages: [...serverRecords.values()].filter((record) => record.sentAt),
+    mentionNotifications: await queryDatabase(
+      server,
+      `SELECT user_id AS "userId", ref_id AS "messageId" FROM notifications
+       WHERE workspace_id = $1 AND kind = 'mention'`,
+      [workspaceId],
+    ),
     history: await queryDatabase(
       server,
       `SELECT row_id AS "rowId", field_id AS "fieldId", previous_data AS "previousData",

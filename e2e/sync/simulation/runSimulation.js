@@ -1,6 +1,7 @@
 import { CommandError } from '../../../src/data/runtime/CommandError.js';
 import { listIndexDifferences } from '../support/listIndexDifferences.js';
 import { actions } from './actions/index.js';
+import { chatChecks } from './chatChecks.js';
 import { checks } from './checks.js';
 import { createRandom } from './createRandom.js';
 import { createWorld } from './createWorld.js';
@@ -29,13 +30,16 @@ async function runStep(world, participant, actionName) {
   await participant.ledger.readJournal();
 }
 
-/** The first round empties every outbox; the second brings each device the others' changes. */
+/** Empties every outbox, then every upload queue, and then brings each device the others' changes. */
 async function settleDevices({ participants }) {
   await Promise.all(participants.map(({ device }) => device.reconnect()));
+  await Promise.all(
+    participants.map(({ device }) => device.runtime.getSession().files.uploadAll()),
+  );
   await Promise.all(participants.map(({ device }) => device.synchronize()));
 }
 
-function countEvents({ devices, history }) {
+function countEvents({ devices, history, serverMessages }) {
   const sumOverDevices = (getCount) => devices.reduce((sum, device) => sum + getCount(device), 0);
   return {
     appliedItemCount: sumOverDevices(({ appliedItems }) => appliedItems.length),
@@ -46,6 +50,7 @@ function countEvents({ devices, history }) {
       ({ ledger }) =>
         [...ledger.answersByBatchId.values()].filter(({ length }) => length > 1).length,
     ),
+    messageCount: serverMessages.length,
     convertedValueCount: history.filter((entry) => entry.isConversion).length,
   };
 }
@@ -81,8 +86,11 @@ export async function runSimulation(server, { seed, steps, faultRate = 0, sabota
     await settleDevices(world);
     const outcome = await readOutcome(world);
     const results = [
-      ...Object.entries(checks).map(([name, check]) => [name, check(outcome)]),
-      ['rowIndexEqualsRebuildAfterEachStep', indexViolations.slice(0, 5)],
+      ...Object.entries({ ...checks, ...chatChecks }).map(([name, check]) => [
+        name,
+        check(outcome),
+      ]),
+      ['indexesEqualRebuildAfterEachStep', indexViolations.slice(0, 5)],
     ];
     return {
       violations: Object.fromEntries(results.filter(([, violations]) => violations.length > 0)),

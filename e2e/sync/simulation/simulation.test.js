@@ -37,5 +37,6 @@ test.each(parseSeeds(process.env.SIMULATION_SEEDS ?? '1-3'))(
     expect(violations).toEqual({});
     expect(console.error).not.toHaveBeenCalled();
     expect(eventCounts.appliedItemCount).toBeGreaterThan(0);
+    expect(eventCounts.messageCount).toBeGreaterThan(0);
   },
 );

@@ -9,6 +9,10 @@ const workspaceTables = [
   'table_rows',
   'value_history',
   'sync_batches',
+  'attachments',
+  'messages',
+  'read_markers',
+  'notifications',
 ];
 
 export async function connectToDatabase({ databaseUrl }) {

@@ -35,10 +35,16 @@ function listLostText({ expected, current }) {
 
 function listLostReactions({ expected, current }, userId) {
   // A higher revision may be the user's own later change, made on another device.
-  if (!current || current.deletedAt || current.revision > expected.revision) return [];
+  if (!current || current.revision > expected.revision) return [];
+  if (current.deletedAt || expected.deletedAt) return [];
   const listEmojis = ({ reactions }) =>
     Object.keys(reactions).filter((emoji) => reactions[emoji].includes(userId));
-  return listEmojis(expected)
-    .filter((emoji) => !listEmojis(current).includes(emoji))
-    .map((emoji) => ({ type: 'reaction.add', id: expected.id, data: { emoji } }));
+  const createItems = (type, message, otherMessage) =>
+    listEmojis(message)
+      .filter((emoji) => !listEmojis(otherMessage).includes(emoji))
+      .map((emoji) => ({ type, id: expected.id, data: { emoji } }));
+  return [
+    ...createItems('reaction.add', expected, current),
+    ...createItems('reaction.remove', current, expected),
+  ];
 }

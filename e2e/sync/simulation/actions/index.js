@@ -1,3 +1,4 @@
+import { chatActions } from './chatActions.js';
 import { deviceActions } from './deviceActions.js';
 import { failedChangeActions } from './failedChangeActions.js';
 import { memberActions } from './memberActions.js';
@@ -17,6 +18,7 @@ import { structureActions } from './structureActions.js';
 export const actions = {
   ...rowActions,
   ...structureActions,
+  ...chatActions,
   ...failedChangeActions,
   ...memberActions,
   ...deviceActions,
