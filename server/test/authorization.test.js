@@ -6,7 +6,8 @@ import { apiSpecPath } from '../src/http/createApp.js';
 import { createWorkspaceFixture } from './support/fixtures.js';
 import { createJpeg } from './support/images.js';
 import { createRowItem } from './support/items.js';
-import { createEmail, useTestServer } from './support/testServer.js';
+import { createOrganizationFixture } from './support/organizations.js';
+import { ORGANIZATION_DOMAIN, createEmail, useTestServer } from './support/testServer.js';
 
 const server = useTestServer();
 
@@ -22,11 +23,24 @@ const callers = {
   noToken: () => server.anonymous,
   nonMember: () => server.createClient(),
   viewer: (fixture) => fixture.addMember('viewer'),
+  admin: createAdmin,
+  otherAdmin: async () => (await createOrganizationFixture(server)).admin,
+  deactivatedMember: (fixture) => addDeactivatedOwner(fixture, createEmail()),
+  deactivatedGuest: (fixture) => addDeactivatedOwner(fixture, createEmail('partner.example')),
+};
+
+/** These callers get the other caller's result, unless a case names their own. */
+const equivalentCallers = {
+  admin: 'nonMember',
+  otherAdmin: 'nonMember',
+  deactivatedMember: 'noToken',
+  deactivatedGuest: 'nonMember',
 };
 
 const forEveryone = (outcome) => ({ noToken: outcome, nonMember: outcome, viewer: outcome });
 const forSignedIn = (outcome) => ({ noToken: 401, nonMember: outcome, viewer: outcome });
 const forMembers = (outcome) => ({ noToken: 401, nonMember: 404, viewer: outcome });
+const forAdmins = (admin, otherAdmin = admin) => ({ ...forSignedIn(403), admin, otherAdmin });
 
 /**
  * One entry per operation. `expected` is the HTTP status for each caller, or the failure code of
@@ -84,7 +98,68 @@ const cases = {
   downloadThumbnail: { expected: forMembers(200), getRequest: addPhoto },
   downloadPreview: { expected: forMembers(200), getRequest: addPhoto },
   listNotifications: { expected: forSignedIn(200) },
+  getAdminOverview: { expected: forAdmins(200) },
+  getPolicy: { expected: forAdmins(200) },
+  updatePolicy: {
+    expected: forAdmins(200),
+    getRequest: () => ({ body: { allowsGuestInvitations: true } }),
+  },
+  listAdminUsers: { expected: forAdmins(200) },
+  getAdminUser: {
+    expected: forAdmins(200, 404),
+    getRequest: ({ owner }) => ({ params: { userId: owner.user.id } }),
+  },
+  updateAdminUser: {
+    expected: forAdmins(200, 404),
+    getRequest: ({ owner }) => ({ params: { userId: owner.user.id }, body: { isActive: false } }),
+  },
+  listAdminDevices: { expected: forAdmins(200) },
+  eraseDevice: {
+    expected: forAdmins(204, 404),
+    getRequest: async ({ owner }) => {
+      const { body } = await (await createAdmin()).get(`/admin/users/${owner.user.id}`);
+      return { params: { deviceId: body.devices[0].id } };
+    },
+  },
+  listApiKeys: { expected: forAdmins(200) },
+  createApiKey: {
+    expected: forAdmins(201, 404),
+    getRequest: ({ workspaceId }) => ({ body: { label: 'ERP', workspaceIds: [workspaceId] } }),
+  },
+  revokeApiKey: {
+    expected: forAdmins(204, 404),
+    getRequest: async ({ workspaceId }) => {
+      const apiKey = { label: 'ERP', workspaceIds: [workspaceId] };
+      const { body } = await (await createAdmin()).post('/admin/keys', apiKey);
+      return { params: { keyId: body.id } };
+    },
+  },
+  listAdminWorkspaces: { expected: forAdmins(200) },
+  getAdminWorkspace: {
+    expected: forAdmins(200, 404),
+    getRequest: ({ workspaceId }) => ({ params: { workspaceId } }),
+  },
+  transferWorkspace: {
+    expected: forAdmins(200, 404),
+    getRequest: async ({ workspaceId }) => ({
+      params: { workspaceId },
+      body: { userId: (await server.createClient()).user.id },
+    }),
+  },
+  listAuditEntries: { expected: forAdmins(200) },
+  exportAuditEntries: { expected: forAdmins(200) },
 };
+
+function createAdmin() {
+  return server.createClient(`admin@${ORGANIZATION_DOMAIN}`);
+}
+
+async function addDeactivatedOwner({ addMember }, email) {
+  const client = await addMember('owner', email);
+  const admin = await createAdmin();
+  await admin.patch(`/admin/users/${client.user.id}`, { isActive: false }).expect(200);
+  return client;
+}
 
 async function addPhoto({ owner, workspaceId }) {
   const { id } = await owner.uploadFile(workspaceId, { content: await createJpeg() });
@@ -115,6 +190,8 @@ describe.each(operations)('$operationId', ({ operationId, method, path }) => {
 
     const response = await request;
 
-    expect(response.body.results?.[0].code ?? response.status).toBe(expected[callerName]);
+    expect(response.body.results?.[0].code ?? response.status).toBe(
+      expected[callerName] ?? expected[equivalentCallers[callerName]],
+    );
   });
 });

@@ -51,3 +51,16 @@ test('the newest files of Site visits are two photos and a PDF', async () => {
     { mime: 'application/pdf', isUploaded: true },
   ]);
 });
+
+test('the console has users and things that need attention', async () => {
+  const sofia = await server.createClient(people.sofia.email);
+
+  const { body } = await sofia.get('/admin/overview').expect(200);
+
+  expect(body).toMatchObject({
+    users: { memberCount: 48, guestCount: 6, deactivatedCount: 1 },
+    devices: { staleCount: 2 },
+    workspaces: { count: 11, needsOwnerCount: 1 },
+    activeKeyCount: 3,
+  });
+});

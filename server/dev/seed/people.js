@@ -1,6 +1,6 @@
 export const organization = { name: 'Northwind Facilities', domain: 'northwind.example' };
 
-function definePerson(displayName, { domain = organization.domain, isAdmin = false } = {}) {
+export function definePerson(displayName, { domain = organization.domain, isAdmin = false } = {}) {
   const email = `${displayName.toLowerCase().replace(' ', '.')}@${domain}`;
   return { displayName, email, isAdmin };
 }
@@ -18,7 +18,7 @@ export const people = {
 };
 
 export const testLogins = [
-  { email: people.anna.email, description: 'Owner of every workspace, and admin' },
+  { email: people.anna.email, description: 'Owner of five workspaces, and admin' },
   { email: people.marco.email, description: 'Editor in Site visits' },
   { email: people.tom.email, description: 'Viewer in Site visits' },
   { email: people.maria.email, description: 'Guest in Harbor Logistics' },

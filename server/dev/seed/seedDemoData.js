@@ -3,6 +3,8 @@ import { addMember } from '../../src/members/service.js';
 import { insertOrganization, upsertAdmin } from '../../src/organizations/queries.js';
 import { updateDisplayName } from '../../src/users/queries.js';
 import { addUserPermissions, registerUser } from '../../src/users/service.js';
+import { seedConsole } from './console/seedConsole.js';
+import { staff, staffWorkspaces } from './console/staff.js';
 import { getSeedId } from './definitions.js';
 import { depotRenovation } from './depotRenovation.js';
 import { expenses } from './expenses.js';
@@ -20,7 +22,14 @@ const HOUR_MS = 3_600_000;
  * The first of a workspace's `members` creates it. A row lists its values in field order.
  * `idleHours` is the time since the workspace's latest edit.
  */
-const workspaces = [siteVisits, harborLogistics, expenses, depotRenovation, openDay];
+const workspaces = [
+  siteVisits,
+  harborLogistics,
+  expenses,
+  depotRenovation,
+  openDay,
+  ...staffWorkspaces,
+];
 
 function createTableItems(workspace, table, position) {
   const getId = (...names) => getSeedId(workspace.name, table.name, ...names);
@@ -61,7 +70,7 @@ function createRowItems(workspace, table, rowIndex) {
 
 async function seedUsers({ context, transaction }, organizationId) {
   const users = {};
-  for (const [key, { email, displayName, isAdmin }] of Object.entries(people)) {
+  for (const [key, { email, displayName, isAdmin }] of Object.entries({ ...people, ...staff })) {
     if (isAdmin) await upsertAdmin(transaction, { organizationId, email });
     const user = await registerUser(context, transaction, email);
     await updateDisplayName(transaction, { userId: user.id, displayName });
@@ -81,7 +90,8 @@ async function seedWorkspace(seeder, workspace) {
 
   await writeSeedItems(seeder, {
     workspaceId,
-    user: creator,
+    // Outside an organization nothing is audited. seedConsole adds the workspace with dated entries.
+    user: { ...creator, organization: null },
     items: [
       { type: 'workspace.create', data: { name, kind, color, templateKey } },
       ...tables.flatMap((table, position) => createTableItems(workspace, table, position)),
@@ -102,7 +112,7 @@ async function seedWorkspace(seeder, workspace) {
     );
     await writeSeedItems(seeder, { workspaceId, user, items });
   }
-  await seedMessages(seeder, workspace);
+  if (workspace.messages.length > 0) await seedMessages(seeder, workspace);
 }
 
 /** Adds the demo organization in one transaction, then its files. Does nothing when it exists. */
@@ -112,8 +122,9 @@ export async function seedDemoData(context) {
     const created = await insertOrganization(transaction, organization);
     if (!created) return;
     const users = await seedUsers({ context, transaction }, created.id);
-    const seeder = { context, transaction, users, uploads };
+    const seeder = { context, transaction, organizationId: created.id, users, uploads };
     for (const workspace of workspaces) await seedWorkspace(seeder, workspace);
+    await seedConsole(seeder, workspaces);
   });
   await Promise.all(uploads.map((upload) => uploadSeedFile(context, upload)));
 }
