@@ -7,10 +7,12 @@ import {
 } from '../../src/data/attachments/attachmentCommands.js';
 import { sendMessage } from '../../src/data/chat/messageCommands.js';
 import { duplicateRows } from '../../src/data/rows/bulkRowCommands.js';
+import { retryFailedChange } from '../../src/data/sync/failedChangeCommands.js';
 import { countUnsentWork } from '../../src/data/sync/syncQueries.js';
 import { getRows } from '../../src/database/rows.js';
 import { createPhoto, readImageMetadata } from '../support/createPhoto.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { createBackup } from './support/serverDatabase.js';
 import { setUpFileScenarios } from './support/setUpFileScenarios.js';
 
 const createScenario = setUpFileScenarios();
@@ -214,4 +216,24 @@ test('an upload whose file has disappeared fails with a reason', async () => {
 
   await device.waitForState(file, 'failed');
   expect((await device.getAttachment(file)).failureReason).toMatch(/no longer on this device/);
+});
+
+test('a file that the server lost in a restore is uploaded again on Retry', async () => {
+  const { server, device, owner, addDevice } = await createScenario();
+  const restoreBackup = await createBackup(server);
+  const file = await device.attachFile({ bytes: '%PDF-1.4 plan' });
+  await device.waitForState(file, 'available');
+  await device.synchronize();
+  device.setOnline(false);
+  await restoreBackup();
+  await device.reconnect();
+
+  for (const { id } of (await device.listFailedChanges()).reverse()) {
+    await device.run(retryFailedChange, { id });
+  }
+
+  const colleague = await addDevice(owner);
+  expect(String(await colleague.readFile(file))).toBe('%PDF-1.4 plan');
+  await colleague.synchronize();
+  expect(await colleague.getFileIds()).toEqual([file.id]);
 });

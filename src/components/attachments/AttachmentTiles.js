@@ -6,7 +6,7 @@ import { AttachmentTile } from './AttachmentTile.js';
 import { UploadFailures } from './UploadFailures.js';
 import { useOpenAttachment } from './useOpenAttachment.js';
 
-export const tileSize = Object.freeze({ width: 82, height: 76 });
+export const tileSize = Object.freeze({ width: 78, height: 76 });
 
 /** The files of one value as wrapping tiles, followed by `children`. */
 export function AttachmentTiles({ attachmentIds, onRemove, children }) {

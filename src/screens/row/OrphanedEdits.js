@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAdapters } from '../../adapters/AdapterContext.js';
+import { AttachmentTiles } from '../../components/attachments/AttachmentTiles.js';
 import { AppText, Banner, useToast } from '../../components/ui/index.js';
 import { useValueFormatter } from '../../components/values/formatValue.js';
 import { createStyles } from '../../theme/index.js';
@@ -12,6 +13,7 @@ export function OrphanedEdits({ title, message, edits, onDiscard }) {
   const formatValue = useValueFormatter();
   const entries = edits.map(({ field, data, text }) => ({
     field,
+    data,
     text: text ?? formatValue(field, data),
   }));
 
@@ -38,14 +40,18 @@ export function OrphanedEdits({ title, message, edits, onDiscard }) {
       ]}
     >
       <View style={styles.entries}>
-        {entries.map(({ field, text }) => (
+        {entries.map(({ field, data, text }) => (
           <View key={field.id}>
             <AppText variant="metadata" color="textSecondary">
               {field.name}
             </AppText>
-            <AppText variant="secondaryStrong" selectable>
-              {text}
-            </AppText>
+            {field.type === 'file' ? (
+              <AttachmentTiles attachmentIds={data} />
+            ) : (
+              <AppText variant="secondaryStrong" selectable>
+                {text}
+              </AppText>
+            )}
           </View>
         ))}
       </View>

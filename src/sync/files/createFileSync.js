@@ -54,6 +54,11 @@ export function createFileSync(session, { runSaga, timing }) {
     }
   }
 
+  // A download waits for this, because it may reuse the directory of an interrupted one.
+  const orphanDeletion = trackTask(deleteOrphanedFiles(session)).catch((error) => {
+    console.error('Deleting orphaned files failed', error);
+  });
+
   function uploadAll() {
     return trackTask(
       enqueueUploadRun(async () => {
@@ -66,7 +71,9 @@ export function createFileSync(session, { runSaga, timing }) {
   function download(attachment, variant) {
     const key = `${attachment.id}-${variant}`;
     if (!downloadsByKey.has(key)) {
-      const task = trackTask(downloadFile(session, connection, { attachment, variant }));
+      const task = trackTask(
+        orphanDeletion.then(() => downloadFile(session, connection, { attachment, variant })),
+      );
       downloadsByKey.set(
         key,
         task.finally(() => downloadsByKey.delete(key)),
@@ -135,10 +142,6 @@ export function createFileSync(session, { runSaga, timing }) {
       loops.forEach((loop) => loop.cancel());
     };
   }
-
-  trackTask(deleteOrphanedFiles(session)).catch((error) => {
-    console.error('Deleting orphaned files failed', error);
-  });
 
   return {
     transfers,
