@@ -1,6 +1,7 @@
 import { gzipSync, strToU8 } from 'fflate';
 
 import { createUnexpectedResponseError } from './ApiError.js';
+import { createAdminApi } from './createAdminApi.js';
 import { createHttpClient } from './createHttpClient.js';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -17,6 +18,7 @@ export function createApi(options) {
 
   return {
     request,
+    admin: createAdminApi(request),
 
     async checkHealth() {
       const { service } = await request({ url: '/health' });

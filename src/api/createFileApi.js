@@ -1,3 +1,5 @@
+import axios from 'axios';
+
 import { convertAxiosError, createUnexpectedResponseError } from './ApiError.js';
 
 const urlSuffixesByVariant = { original: '', preview: '/preview', thumbnail: '/thumbnail' };
@@ -39,6 +41,11 @@ export function createFileApi({ serverUrl, token, fileTransfer }) {
     async download({ attachmentId, variant, path }, transfer) {
       const url = `${serverUrl}/attachments/${attachmentId}${urlSuffixesByVariant[variant]}`;
       await send(fileTransfer.download({ url, headers, path, ...transfer }));
+    },
+
+    async downloadExport({ url, parameters, path }, transfer) {
+      const fullUrl = axios.getUri({ baseURL: serverUrl, url, params: parameters });
+      await send(fileTransfer.download({ url: fullUrl, headers, path, ...transfer }));
     },
   };
 }

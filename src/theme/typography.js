@@ -1,6 +1,9 @@
+import { Platform } from 'react-native';
+
 export const fontFamilies = {
   extraBold: 'Manrope_800ExtraBold',
   bold: 'Manrope_700Bold',
+  monospace: Platform.select({ ios: 'Menlo', default: 'monospace' }),
 };
 
 const heading = { fontFamily: fontFamilies.extraBold };
@@ -16,6 +19,7 @@ export const typography = {
   secondaryStrong: { fontSize: 14, lineHeight: 19, fontWeight: '500' },
   button: { fontSize: 14, lineHeight: 19, fontWeight: '700' },
   label: { fontSize: 13, lineHeight: 17, fontWeight: '500' },
+  code: { fontFamily: fontFamilies.monospace, fontSize: 14, lineHeight: 20 },
   metadata: { fontSize: 12, lineHeight: 16 },
   metadataStrong: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
 };

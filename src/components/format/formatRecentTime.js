@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, isSameYear } from 'date-fns';
+import { differenceInCalendarDays, differenceInMinutes, isSameYear } from 'date-fns';
 
 // Constructing a formatter is slow on Hermes, and lists format one time per row.
 const formatters = new Map();
@@ -36,13 +36,26 @@ export function formatDayHeading(time, { now, languageTag }) {
 export function formatRecentTime(time, { now, languageTag, uses24HourClock }) {
   const date = new Date(time);
   const dayCount = differenceInCalendarDays(now, date);
-  const formatDate = (options) => formatWithOptions(date, languageTag, options);
 
   if (dayCount <= 0) return formatClockTime(date, { languageTag, uses24HourClock });
   if (dayCount === 1) return 'Yesterday';
-  if (dayCount < 7) return formatDate({ weekday: 'long' });
-  const year = isSameYear(date, now) ? undefined : 'numeric';
-  return formatDate({ day: 'numeric', month: 'short', year });
+  if (dayCount < 7) return formatWithOptions(date, languageTag, { weekday: 'long' });
+  return formatShortDate(date, { now, languageTag });
+}
+
+/** Returns "14 Dec", with the year when it is another one. */
+export function formatShortDate(time, { now, languageTag }) {
+  const year = isSameYear(time, now) ? undefined : 'numeric';
+  return formatWithOptions(new Date(time), languageTag, { day: 'numeric', month: 'short', year });
+}
+
+/** Returns "Now", "4 min ago" or "2 h ago" within 24 hours, and otherwise `formatRecentTime`. */
+export function formatElapsedTime(time, timeContext) {
+  const minuteCount = differenceInMinutes(timeContext.now, time);
+  if (minuteCount < 1) return 'Now';
+  if (minuteCount < 60) return `${minuteCount} min ago`;
+  if (minuteCount < 24 * 60) return `${Math.floor(minuteCount / 60)} h ago`;
+  return formatRecentTime(time, timeContext);
 }
 
 /** Returns "09:42" for today, and otherwise the day too, such as "Friday, 09:42". */
