@@ -25,5 +25,8 @@ CREATE TABLE workspace_activity (
 );
 CREATE INDEX workspace_activity_day_index ON workspace_activity (day);
 
+CREATE INDEX memberships_owner_index ON memberships (workspace_id) INCLUDE (user_id)
+  WHERE role = 'owner' AND status = 'active';
+
 CREATE INDEX attachments_storage_index ON attachments (workspace_id) INCLUDE (byte_count)
   WHERE is_uploaded;

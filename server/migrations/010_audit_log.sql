@@ -1,7 +1,5 @@
 -- Up Migration
 
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 -- Names are copied into each entry, so that a later rename does not change the log.
 CREATE TABLE audit_entries (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -17,15 +15,14 @@ CREATE TABLE audit_entries (
   target text NOT NULL,
   workspace_id uuid,
   description text NOT NULL,
-  search_text text NOT NULL
-    GENERATED ALWAYS AS (lower(' ' || description || ' ' || coalesce(actor_email, ''))) STORED
+  search_words tsvector NOT NULL
 );
 CREATE INDEX audit_entries_time_index ON audit_entries (organization_id, created_at, id);
 CREATE INDEX audit_entries_actor_index ON audit_entries (organization_id, actor_id, created_at, id);
 CREATE INDEX audit_entries_action_index ON audit_entries (organization_id, action, created_at, id);
 CREATE INDEX audit_entries_category_index
   ON audit_entries (organization_id, category, created_at, id);
-CREATE INDEX audit_entries_search_index ON audit_entries USING gin (search_text gin_trgm_ops);
+CREATE INDEX audit_entries_search_index ON audit_entries USING gin (search_words);
 
 CREATE FUNCTION refuse_audit_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -48,6 +48,8 @@ export function createDatabase({ databaseUrl, logger }) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: 15_000,
     types,
+    // Compiling a query takes about 100 ms, which is longer than any of them runs.
+    onConnect: (client) => client.query('SET jit = off'),
   });
   // Without these listeners a lost connection is an uncaught exception. The pool reconnects.
   const logConnectionError = (error) => logger.warn({ err: error }, 'Database connection lost');

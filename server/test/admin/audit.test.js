@@ -10,13 +10,13 @@ import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
-/** Adds `count` sign-outs on "Tablet 0", "Tablet 1" and so on, at `getMinute(index)`. */
+/** Adds `count` sign-outs on "Tablet0", "Tablet1" and so on, at `getMinute(index)`. */
 function addSignOuts({ organizationId, admin }, count, getMinute = (index) => index) {
   const entries = createMany(count, (index) => ({
     organizationId,
     actor: admin.user,
     action: 'session.end',
-    target: { name: `Tablet ${index}` },
+    target: { name: `Tablet${index}` },
     at: getPastTime(getMinute(index)),
   }));
   return recordAuditEntries(server.database, entries);
@@ -136,7 +136,7 @@ describe('the list', () => {
 
     const page = await fixture.read('/admin/audit', { from: getPastTime(1), to: getPastTime(3) });
 
-    expect(getTargets(page)).toEqual(['Tablet 2', 'Tablet 1']);
+    expect(getTargets(page)).toEqual(['Tablet2', 'Tablet1']);
   });
 
   test('pages entries with the same time', async () => {
@@ -147,17 +147,37 @@ describe('the list', () => {
     const { nextCursor: cursor } = await fixture.read('/admin/audit', query);
 
     const page = await fixture.read('/admin/audit', { ...query, cursor });
-    expect(getTargets(page)).toEqual(['Tablet 0']);
+    expect(getTargets(page)).toEqual(['Tablet0']);
   });
+
+  test('finds an old entry behind many newer ones', async () => {
+    const fixture = await createOrganizationFixture(server);
+    await addSignOuts(fixture, 500);
+
+    const page = await fixture.read('/admin/audit', { search: 'tablet0', limit: 1 });
+
+    expect(getTargets(page)).toEqual(['Tablet0']);
+  });
+
+  test.each(['zoe', 'O’Brien', "o'brien@harbor.ex", 'harbor.example', '(zoë) & ! \\'])(
+    'searching for %s finds the invitation',
+    async (search) => {
+      const { admin, addUser, listSentences } = await createOrganizationFixture(server);
+      const guest = await addUser('Zoë', "o'brien@harbor.example");
+      await (await createOwnedWorkspace(admin)).invite(guest).expect(201);
+
+      expect(await listSentences({ search })).toEqual([expect.stringContaining('invited')]);
+    },
+  );
 
   test("searches only this organization's entries", async () => {
     const fixture = await createOrganizationFixture(server);
     await addSignOuts(fixture, 3);
     await addSignOuts(await createOrganizationFixture(server), 3);
 
-    const page = await fixture.read('/admin/audit', { search: 'TABLET 2' });
+    const page = await fixture.read('/admin/audit', { search: 'TABLET2' });
 
-    expect(getTargets(page)).toEqual(['Tablet 2']);
+    expect(getTargets(page)).toEqual(['Tablet2']);
   });
 });
 

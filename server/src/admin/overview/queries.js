@@ -6,7 +6,7 @@ import {
   IS_STALE,
   ORGANIZATION_USERS,
 } from '../sqlFragments.js';
-import { NEEDS_OWNER } from '../workspaces/queries.js';
+import { NEEDS_OWNER, STORAGE_BYTES } from '../workspaces/queries.js';
 
 const ACTIVITY_DAY_COUNT = 30;
 
@@ -50,13 +50,18 @@ export function countWorkspaces(database, organizationId) {
        (SELECT count(DISTINCT workspace_id) FROM (${GUEST_MEMBERSHIPS}) AS guests)
          AS "withGuestsCount",
        (SELECT count(*) FROM workspaces WHERE ${IS_OWN_WORKSPACE} AND ${NEEDS_OWNER})
-         AS "needsOwnerCount",
+         AS "needsOwnerCount"`,
+    [organizationId],
+  );
+}
+
+export function measureStorage(database, organizationId) {
+  return database.queryRow(
+    `SELECT coalesce(sum(${STORAGE_BYTES}), 0)::bigint AS "storageBytes",
        (SELECT coalesce(sum(row_count), 0)
         FROM data_tables JOIN workspaces ON workspaces.id = workspace_id
-        WHERE ${IS_OWN_WORKSPACE} AND data_tables.deleted_at IS NULL) AS "rowCount",
-       (SELECT coalesce(sum(byte_count), 0)
-        FROM attachments JOIN workspaces ON workspaces.id = workspace_id
-        WHERE ${IS_OWN_WORKSPACE} AND is_uploaded) AS "storageBytes"`,
+        WHERE ${IS_OWN_WORKSPACE} AND data_tables.deleted_at IS NULL) AS "rowCount"
+     FROM workspaces WHERE ${IS_OWN_WORKSPACE}`,
     [organizationId],
   );
 }

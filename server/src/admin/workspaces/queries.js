@@ -10,6 +10,9 @@ import {
 
 export const NEEDS_OWNER = `NOT EXISTS (SELECT FROM memberships WHERE ${IS_ACTIVE_OWNER})`;
 
+export const STORAGE_BYTES = `(SELECT coalesce(sum(byte_count), 0) FROM attachments
+  WHERE workspace_id = workspaces.id AND is_uploaded)`;
+
 const MEMBERS = `memberships JOIN users ON users.id = memberships.user_id
   WHERE workspace_id = workspaces.id AND status = 'active'`;
 
@@ -22,8 +25,7 @@ const selectMetadata = (workspaces) => `
          ${IS_NOT_DEACTIVATED} AS "isActive"
        FROM ${MEMBERS} AND role = 'owner' ORDER BY "isActive" DESC, ${USER_SORT_KEY}
      ) AS owners) AS owners,
-    (SELECT coalesce(sum(byte_count), 0) FROM attachments
-     WHERE workspace_id = workspaces.id AND is_uploaded) AS "storageBytes",
+    ${STORAGE_BYTES} AS "storageBytes",
     coalesce(
       (SELECT last_activity_at FROM workspace_activity
        WHERE workspace_id = workspaces.id ORDER BY day DESC LIMIT 1),
