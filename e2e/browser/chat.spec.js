@@ -85,3 +85,29 @@ test('a quote jumps to a message outside the loaded window', async ({ server, op
   await expect(chat.page.getByTestId('highlighted-message')).toContainText('Note 30');
   await expect(chat.getMessage('Note 30')).toBeInViewport();
 });
+
+test('a backlog that arrives after a reconnect is read from its start', async ({
+  server,
+  openDevice,
+}) => {
+  const chat = await openHistory({ server, openDevice }, ['Morning']);
+  await expect(chat.getMessage('Morning')).toBeInViewport();
+  await chat.setAirplaneMode(true);
+  await chat.receiveMessages(createNotes(120));
+
+  await chat.setAirplaneMode(false);
+
+  await expect.poll(chat.getLastReadBody).toMatch(/^Note 1\d$/);
+  await expect(chat.getMessage('Note 1')).toBeInViewport();
+  await expect(chat.page.getByText('New messages')).toBeInViewport();
+});
+
+test('stays at the latest message when the device is rotated', async ({ server, openDevice }) => {
+  const chat = await openHistory({ server, openDevice }, createNotes(60));
+  await expect(chat.getMessage('Note 60')).toBeInViewport();
+
+  await chat.page.setViewportSize({ width: 852, height: 393 });
+  await chat.receiveMessages(['After rotation']);
+
+  await expect(chat.getMessage('After rotation')).toBeInViewport();
+});

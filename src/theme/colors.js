@@ -57,7 +57,7 @@ export const darkColors = {
   successFill: '#17352a',
   ownBubble: '#264b70',
   searchMatch: '#6b5310',
-  messageHighlight: 'rgba(128, 188, 255, 0.18)',
+  messageHighlight: 'rgba(24, 102, 206, 0.42)',
   switchTrack: '#566f8c',
   inverse: '#e7eef8',
   onInverse: '#102640',

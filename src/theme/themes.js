@@ -4,12 +4,14 @@ import { iconSizes, opacities, radii, sizes, spacing } from './metrics.js';
 import { typography } from './typography.js';
 
 const lightShadows = {
+  bubble: '0 1px 1px rgba(16, 39, 68, 0.1)',
   card: '0 2px 10px rgba(16, 39, 68, 0.05)',
   control: '0 1px 3px rgba(16, 39, 68, 0.14)',
   floating: '0 6px 22px rgba(16, 39, 68, 0.16)',
 };
 
 const darkShadows = {
+  bubble: '0 1px 1px rgba(0, 0, 0, 0.3)',
   card: '0 2px 10px rgba(0, 0, 0, 0.12)',
   control: '0 1px 3px rgba(0, 0, 0, 0.3)',
   floating: '0 6px 22px rgba(0, 0, 0, 0.5)',

@@ -10,7 +10,7 @@ export function ComposerTarget({ messageId, isEditing, getName, onCancel }) {
   const styles = useStyles();
   const { data: message, isPending } = useMessage(messageId);
   const replyTitle = message ? `Reply to ${getName(message.authorId)}` : 'Reply';
-  const missingText = isPending ? ' ' : 'Message deleted';
+  const missingText = isPending ? '\u00a0' : 'Message deleted';
 
   return (
     <View style={styles.target}>

@@ -11,15 +11,22 @@ const maximumSuggestionCount = 20;
 
 /**
  * Connects a TextInput to a `MentionText`. `updateContent(update)` receives a function of the
- * latest content. Returns `{ inputProps, suggestions, mentionPerson(person) }`.
+ * latest content. Returns `{ inputProps, suggestions, mentionPerson(person) }`. Enter takes the
+ * first suggestion.
  */
 export function useMentionInput({ content, updateContent, people }) {
   const [cursor, setCursor] = useState(0);
   // Set only until the input reports it: a permanently controlled selection disturbs Android's IME.
   const [selection, setSelection] = useState(undefined);
   const query = findMentionQuery(content, cursor);
+  const suggestions = query ? matchPeople(people, query.search) : [];
 
   function changeText(text) {
+    const isEnter = text === `${content.text.slice(0, cursor)}\n${content.text.slice(cursor)}`;
+    if (isEnter && suggestions.length > 0) {
+      mentionPerson(suggestions[0]);
+      return;
+    }
     setSelection(undefined);
     setCursor(getCursorAfterChange(content.text, text));
     updateContent((currentContent) => applyTextChange(currentContent, text));
@@ -44,7 +51,7 @@ export function useMentionInput({ content, updateContent, people }) {
       onChangeText: changeText,
       onSelectionChange: changeSelection,
     },
-    suggestions: query ? matchPeople(people, query.search).slice(0, maximumSuggestionCount) : [],
+    suggestions: suggestions.slice(0, maximumSuggestionCount),
     mentionPerson,
   };
 }

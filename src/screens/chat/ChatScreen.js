@@ -23,6 +23,7 @@ function ChatPanes({ workspace, chatSearch, conversationRef }) {
   return (
     <View style={styles.fill}>
       {hasSearchBar && <SearchBar chatSearch={chatSearch} />}
+      {hasSearchBar && !isCovered && <ResultStepper chatSearch={chatSearch} />}
       <View style={styles.panes}>
         <View
           aria-hidden={isCovered}
@@ -34,7 +35,6 @@ function ChatPanes({ workspace, chatSearch, conversationRef }) {
             people={people}
             search={isCovered ? '' : chatSearch.search}
             isCovered={isCovered}
-            footer={hasSearchBar ? <ResultStepper chatSearch={chatSearch} /> : null}
           />
         </View>
         {isWide && <SidePane workspaceId={workspace.id} chatSearch={chatSearch} people={people} />}

@@ -18,7 +18,15 @@ import { useLinkedMessage } from './useLinkedMessage.js';
 import { useListPosition } from './useListPosition.js';
 import { useUnreadDivider } from './useUnreadDivider.js';
 
-function OpenConversation({ ref, workspace, readState, people, search, isCovered, footer }) {
+function OpenConversation({
+  ref,
+  workspace,
+  readState,
+  refetchReadState,
+  people,
+  search,
+  isCovered,
+}) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const workspaceId = workspace.id;
@@ -27,7 +35,7 @@ function OpenConversation({ ref, workspace, readState, people, search, isCovered
   const [menuMessage, setMenuMessage] = useState(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const isViewing = useIsViewing() && !isCovered;
-  const { listKey, listRef, anchorMessageId, highlightedId, showMessage, showLatest } =
+  const { listKey, listRef, anchorMessageId, highlightedId, openListAt, showMessage, showLatest } =
     useListPosition(firstUnreadMessageId);
   const [dividerMessageId, clearDivider] = useUnreadDivider({
     firstUnreadMessageId,
@@ -53,6 +61,11 @@ function OpenConversation({ ref, workspace, readState, people, search, isCovered
     if (sequence > readSequence) marking.run({ workspaceId, sequence });
   }
 
+  async function reopenList() {
+    const { data } = await refetchReadState();
+    openListAt(anchorMessageId ?? data.firstUnreadMessageId);
+  }
+
   function handleSent() {
     clearDivider();
     showLatest();
@@ -71,13 +84,14 @@ function OpenConversation({ ref, workspace, readState, people, search, isCovered
           isViewing={isViewing}
           rowProps={{ people, commands, search }}
           onSeen={markSeen}
+          onHistoryArrived={reopenList}
           onAtEndChange={setIsAtEnd}
         />
         {!isAtEnd && <JumpToLatestButton unreadCount={unreadCount} onPress={showLatest} />}
       </View>
       <View style={isCompact ? styles.compactDock : styles.dock}>
         <TypingIndicator workspaceId={workspaceId} getName={people.getName} />
-        {footer ?? <Composer ref={composerRef} workspaceId={workspaceId} onSent={handleSent} />}
+        <Composer ref={composerRef} workspaceId={workspaceId} onSent={handleSent} />
       </View>
       <MessageActions
         workspaceId={workspaceId}
@@ -90,18 +104,19 @@ function OpenConversation({ ref, workspace, readState, people, search, isCovered
 }
 
 /**
- * The messages and the composer. `ref` has `showMessage(messageId)`. `footer` replaces the composer,
- * and nothing is marked read while `isCovered`.
+ * The messages and the composer. `ref` has `showMessage(messageId)`. Nothing is marked read while
+ * `isCovered`.
  */
 export function Conversation(props) {
   const { data: readState, error, refetch } = useChatReadState(props.workspace.id);
-  if (readState) return <OpenConversation readState={readState} {...props} />;
+  if (readState)
+    return <OpenConversation readState={readState} refetchReadState={refetch} {...props} />;
   if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
   return <MessageSkeletons />;
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  messages: { flex: 1, overflow: 'hidden' },
+  messages: { flex: 1 },
   dock: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   compactDock: { paddingHorizontal: spacing.md },
 }));

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import { MessageAttachments } from '../../components/attachments/MessageAttachments.js';
 import { MessageText } from '../../components/chat/MessageText.js';
@@ -11,6 +12,7 @@ const maximumAlbumWidth = 380;
 const maximumSingleAttachmentWidth = 320;
 // The avatar, the gutters and the free margin beside a bubble on a phone.
 const compactMarginWidth = 84;
+const maximumTapDistance = 12;
 // A right-to-left line ends on the left, so the stamp cannot share it.
 const rightToLeftPattern = /[\u0590-\u08ff]/;
 
@@ -31,6 +33,7 @@ export function MessageBubble({ message, time, startsGroup, people, commands, se
   const { isCompact, width: windowWidth } = useLayout();
   const { isOwn, authorId, body, attachmentIds, replyTo } = message;
   const { getName } = people;
+  const pressStartXRef = useRef(0);
   const hasAttachments = attachmentIds.length > 0;
   const isStampInline = body !== '' && !rightToLeftPattern.test(body);
   const maxWidth = isCompact
@@ -48,6 +51,12 @@ export function MessageBubble({ message, time, startsGroup, people, commands, se
     { maxWidth },
   ];
 
+  // A swipe that ends on the bubble is not a tap.
+  function handlePress({ nativeEvent }) {
+    const isSwipe = Math.abs(nativeEvent.pageX - pressStartXRef.current) > maximumTapDistance;
+    if (!isSwipe) openActions();
+  }
+
   if (message.isDeleted) {
     return (
       <View style={[shape, styles.deleted]}>
@@ -64,7 +73,10 @@ export function MessageBubble({ message, time, startsGroup, people, commands, se
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={openActions}
+      onPressIn={({ nativeEvent }) => {
+        pressStartXRef.current = nativeEvent.pageX;
+      }}
+      onPress={handlePress}
       onLongPress={openActions}
       style={({ pressed }) => [
         shape,
@@ -110,12 +122,13 @@ export function MessageBubble({ message, time, startsGroup, people, commands, se
   );
 }
 
-const useStyles = createStyles(({ colors, opacities, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, opacities, radii, shadows, spacing }) => ({
   bubble: {
     flexShrink: 1,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.row,
+    boxShadow: shadows.bubble,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

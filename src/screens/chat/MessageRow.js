@@ -4,21 +4,11 @@ import { DeliveryFailure } from '../../components/chat/DeliveryFailure.js';
 import { Reactions } from '../../components/chat/Reactions.js';
 import { AppText, Avatar } from '../../components/ui/index.js';
 import { createStyles, useLayout } from '../../theme/index.js';
+import { DaySeparator } from './DayLabels.js';
 import { MessageBubble } from './MessageBubble.js';
 import { SwipeToReply } from './SwipeToReply.js';
 
 const avatarSize = 32;
-
-function DaySeparator({ heading }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.day}>
-      <AppText variant="label" color="textSecondary" role="heading">
-        {heading}
-      </AppText>
-    </View>
-  );
-}
 
 function UnreadDivider() {
   const styles = useStyles();
@@ -87,17 +77,8 @@ export const MessageRow = memo(function MessageRow({
   );
 });
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   groupStart: { paddingTop: spacing.xs + spacing.xxs },
-  day: {
-    alignSelf: 'center',
-    marginTop: spacing.xs,
-    marginBottom: spacing.sm,
-    paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.round,
-    backgroundColor: colors.raised,
-  },
   unread: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -60,7 +60,7 @@ export function ResultStepper({ chatSearch }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   fill: { flex: 1 },
   searchBar: {
     flexDirection: 'row',
@@ -68,13 +68,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     gap: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radii.round,
-    backgroundColor: colors.raised,
-  },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.xs },
 }));

@@ -33,5 +33,12 @@ export function useListPosition(initialAnchorId) {
     return () => clearTimeout(timer);
   }, [highlight]);
 
-  return { ...opening, listRef, highlightedId: highlight?.messageId, showMessage, showLatest };
+  return {
+    ...opening,
+    listRef,
+    highlightedId: highlight?.messageId,
+    openListAt,
+    showMessage,
+    showLatest,
+  };
 }

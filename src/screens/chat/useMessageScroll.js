@@ -2,8 +2,11 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { getLatestSequence } from './listMessageItems.js';
 
 const endTolerance = 24;
+const preloadCount = 10;
 // Content counts as seen once the list has been still for this many milliseconds.
 const settleDelay = 250;
+// After the list is resized, FlashList measures again and corrects the offset for about this long.
+const resizeDuration = 600;
 // A larger batch is a backlog. The list stays where it is, so that the backlog is read from its start.
 const maximumFollowedCount = 3;
 
@@ -23,15 +26,17 @@ function findLastSeenIndex(list) {
  */
 export function useMessageScroll({
   items,
-  hasNewer,
+  thread: { hasNewer, loadOlder, loadNewer },
   isViewing,
   startsAtEnd,
   onSeen,
   onAtEndChange,
+  onUserScroll,
 }) {
   const listRef = useRef(null);
   const isFollowingRef = useRef(startsAtEnd);
-  const lastScrollRef = useRef({ offset: 0, contentHeight: 0 });
+  const lastScrollRef = useRef({ offset: 0, contentHeight: 0, height: 0 });
+  const resizedAtRef = useRef(-Infinity);
   const latestSequenceRef = useRef(getLatestSequence(items));
   const settleTimerRef = useRef(null);
   const settleRef = useRef(null);
@@ -48,6 +53,9 @@ export function useMessageScroll({
     const isAtEnd = lastSeenIndex === items.length - 1 && !hasNewer;
     if (isAtEnd || !isFollowingRef.current) setFollowing(isAtEnd);
     if (isViewing) onSeen(getLatestSequence(items.slice(0, lastSeenIndex + 1)));
+    // FlashList reports reaching an edge once, and the thread ignores that during another read.
+    if (listRef.current.getFirstVisibleIndex() < preloadCount) loadOlder();
+    else if (lastSeenIndex >= items.length - preloadCount) loadNewer();
   }
 
   function scheduleSettle() {
@@ -61,7 +69,7 @@ export function useMessageScroll({
       ({ message }) => !message.isOwn && message.sequence > latestSequenceRef.current,
     ).length;
     latestSequenceRef.current = getLatestSequence(items);
-    if (hasNewer || arrivedCount > (isViewing ? maximumFollowedCount : 0)) setFollowing(false);
+    if (arrivedCount > (isViewing ? maximumFollowedCount : 0)) setFollowing(false);
   });
 
   useEffect(() => {
@@ -70,14 +78,24 @@ export function useMessageScroll({
   }, [items, isViewing, isLoaded]);
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const { offset, contentHeight } = lastScrollRef.current;
-    lastScrollRef.current = { offset: contentOffset.y, contentHeight: contentSize.height };
+    const { offset, contentHeight, height } = lastScrollRef.current;
+    lastScrollRef.current = {
+      offset: contentOffset.y,
+      contentHeight: contentSize.height,
+      height: layoutMeasurement.height,
+    };
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    // FlashList also changes the offset, to compensate for a change in the content's height.
-    const isUserScrollingUp = contentOffset.y < offset && contentSize.height === contentHeight;
+    // FlashList also changes the offset, to compensate for a change in size.
+    const isUserScroll =
+      contentSize.height === contentHeight &&
+      layoutMeasurement.height === height &&
+      performance.now() - resizedAtRef.current > resizeDuration;
 
-    if (distanceToEnd <= endTolerance) setFollowing(!hasNewer);
-    else if (isUserScrollingUp) setFollowing(false);
+    if (distanceToEnd <= endTolerance && !hasNewer) setFollowing(true);
+    else if (isUserScroll && contentOffset.y < offset) setFollowing(false);
+    if (isUserScroll && !isFollowingRef.current) {
+      onUserScroll(items[listRef.current.getFirstVisibleIndex()]);
+    }
     scheduleSettle();
   }
 
@@ -91,7 +109,13 @@ export function useMessageScroll({
       ref: listRef,
       onLoad: () => setIsLoaded(true),
       onScroll: handleScroll,
-      onLayout: () => handleResize({ animated: false }),
+      onScrollBeginDrag() {
+        resizedAtRef.current = -Infinity;
+      },
+      onLayout() {
+        if (isLoaded) resizedAtRef.current = performance.now();
+        handleResize({ animated: false });
+      },
       onContentSizeChange: () => handleResize({ animated: isLoaded }),
     },
     isLoaded,
