@@ -16,5 +16,6 @@ export * from './messages.js';
 export * from './numbers.js';
 export * from './records.js';
 export * from './roles.js';
+export * from './singleSignOn.js';
 export * from './text.js';
 export * from './values.js';

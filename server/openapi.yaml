@@ -68,7 +68,12 @@ paths:
           description: The same answer whether or not the address may sign in.
           content:
             application/json:
-              schema: { type: object }
+              schema:
+                type: object
+                properties:
+                  isSsoRequired:
+                    type: boolean
+                    description: The domain requires single sign-on. Only admins receive a code.
         default: { $ref: '#/components/responses/Error' }
 
   /auth/verify:
@@ -91,6 +96,80 @@ paths:
       responses:
         '200':
           description: Signed in.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInResult' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sso:
+    get:
+      operationId: startSso
+      summary: Starts single sign-on at the provider of the address's domain.
+      description: Errors are `invalid_request`, `sso_not_configured`, `sso_failed` and `rate_limited`.
+      security: []
+      parameters:
+        - name: email
+          in: query
+          required: true
+          allowReserved: true
+          schema: { type: string }
+        - name: challenge
+          in: query
+          required: true
+          description: The SHA-256 of a random verifier that only this device holds.
+          schema: { type: string, pattern: '^[0-9a-f]{64}$' }
+        - name: prompt
+          in: query
+          description: Asks the provider to ignore its current session.
+          schema: { type: string, enum: [login] }
+      responses:
+        '200':
+          description: The provider's sign-in page, for a request that prefers JSON.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [url]
+                properties:
+                  url: { type: string }
+        '302': { description: A redirect to the provider's sign-in page. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sso/callback:
+    get:
+      operationId: receiveSsoCallback
+      summary: The redirect address of every identity provider.
+      security: []
+      # openid-client validates the parameters, which differ between providers.
+      x-eov-allow-unknown-query-parameters: true
+      responses:
+        '200':
+          description: An HTML page that opens `fieldstone://sso?code=`, after a refusal too.
+          content:
+            text/html:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sso/exchange:
+    post:
+      operationId: exchangeSsoCode
+      summary: Exchanges the callback's single-use code for a session token.
+      description: Errors are `sso_expired`, and `sso_failed` with the provider's message.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [code, verifier]
+              properties:
+                code: { type: string }
+                verifier: { type: string, minLength: 43, maxLength: 128 }
+                device: { $ref: '#/components/schemas/Device' }
+      responses:
+        '200':
+          description: Signed in for at most 30 days.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/SignInResult' }
@@ -656,6 +735,112 @@ paths:
               schema: { $ref: '#/components/schemas/AdminWorkspace' }
         default: { $ref: '#/components/responses/Error' }
 
+  /admin/sso:
+    get:
+      operationId: getSsoSettings
+      summary: Returns the domain and the single sign-on settings.
+      responses:
+        '200': { $ref: '#/components/responses/SsoSettings' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: setSsoRequirement
+      summary: Requires single sign-on, or makes it optional. Admins keep e-mail codes.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [isRequired]
+              properties:
+                isRequired: { type: boolean }
+      responses:
+        '200': { $ref: '#/components/responses/SsoSettings' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/sso/provider:
+    put:
+      operationId: saveSsoProvider
+      summary: Sets the identity provider.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SsoProviderInput' }
+      responses:
+        '200': { $ref: '#/components/responses/SsoSettings' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeSsoProvider
+      summary: Turns single sign-on off and deletes the client secret.
+      responses:
+        '200': { $ref: '#/components/responses/SsoSettings' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/sso/test:
+    post:
+      operationId: testSsoConnection
+      summary: Tests an identity provider without saving it.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SsoProviderInput' }
+      responses:
+        '200':
+          description: The checks in order. Those after a failure are skipped.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [isOk, checks]
+                properties:
+                  isOk: { type: boolean }
+                  checks:
+                    type: array
+                    items:
+                      type: object
+                      required: [name, status]
+                      properties:
+                        name: { type: string, enum: [discovery, signingKeys, credentials] }
+                        status: { type: string, enum: [passed, failed, skipped] }
+                        message: { type: string, description: Why the check failed. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/sso/domain-claim:
+    put:
+      operationId: claimDomain
+      summary: Starts a change of domain. The answer has the TXT record to publish.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [domain]
+              properties:
+                domain: { type: string }
+      responses:
+        '200': { $ref: '#/components/responses/SsoSettings' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: cancelDomainClaim
+      summary: Abandons the change of domain.
+      responses:
+        '200': { $ref: '#/components/responses/SsoSettings' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /admin/sso/domain-claim/verify:
+    post:
+      operationId: verifyDomainClaim
+      summary: Looks up the TXT record, and makes the claimed domain the organization's domain.
+      description: Errors include `domain_not_verified` and `domain_taken`.
+      responses:
+        '200': { $ref: '#/components/responses/SsoSettings' }
+        default: { $ref: '#/components/responses/Error' }
+
   /admin/audit:
     get:
       operationId: listAuditEntries
@@ -772,6 +957,11 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
+    SsoSettings:
+      description: The settings. They never include the client secret.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/SsoSettings' }
     Profile:
       description: The signed-in user.
       content:
@@ -1262,6 +1452,45 @@ components:
         storageBytes: { type: integer }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
         lastActivityAt: { $ref: '#/components/schemas/Timestamp' }
+    SsoProviderInput:
+      type: object
+      additionalProperties: false
+      required: [issuer, clientId]
+      properties:
+        issuer: { $ref: '#/components/schemas/SsoText' }
+        clientId: { $ref: '#/components/schemas/SsoText' }
+        clientSecret:
+          description: May be omitted while `issuer` and `clientId` are the stored ones.
+          allOf:
+            - $ref: '#/components/schemas/SsoText'
+    SsoText:
+      type: string
+      maxLength: 1000
+      description: Printable ASCII with at least one character that is not a space.
+      pattern: '^ *[!-~][ -~]*$'
+    SsoSettings:
+      type: object
+      required: [domain, domainClaim, redirectUri, provider, isRequired]
+      properties:
+        domain: { type: string }
+        domainClaim:
+          type: object
+          nullable: true
+          required: [domain, recordName, recordValue]
+          properties:
+            domain: { type: string }
+            recordName: { type: string }
+            recordValue: { type: string }
+        redirectUri: { type: string }
+        provider:
+          type: object
+          nullable: true
+          additionalProperties: false
+          required: [issuer, clientId]
+          properties:
+            issuer: { type: string }
+            clientId: { type: string }
+        isRequired: { type: boolean }
     AuditCategory:
       type: string
       enum: [signIn, membership, structure, apiKeys, singleSignOn, administration]

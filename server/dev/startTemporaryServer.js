@@ -5,17 +5,20 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createServer } from '../src/createServer.js';
 import { createLogger } from '../src/logger.js';
+import { getRedirectUri } from '../src/sso/providerClient.js';
 import { createTemporaryDatabase } from './databases.js';
 import { createDevDependencies, raisedRateLimits } from './devDependencies.js';
+import { startIdentityProvider } from './identityProvider/startIdentityProvider.js';
 import { testLogins } from './seed/people.js';
 import { seedDemoData } from './seed/seedDemoData.js';
+import { seedSingleSignOn } from './seed/seedSingleSignOn.js';
 import { startMailSink } from './startMailSink.js';
 
 /**
  * Starts the real server on a temporary database and free loopback ports, with a mail sink.
  *
  * @param {object} [options] Any other option replaces that dependency of createServer.
- * @param {boolean} [options.seed] Adds the demo organization.
+ * @param {boolean} [options.seed] Adds the demo organization and its identity provider.
  * @param {'restricted' | 'open'} [options.signUpPolicy]
  * @param {object} [options.rateLimits] Replaces single limits. The others are raised.
  * @returns `{url, inboxUrl, databaseUrl, context, stop}`. `stop` drops the database.
@@ -48,6 +51,7 @@ export async function startTemporaryServer(options = {}) {
         SMTP_URL: mailSink.smtpUrl,
         ATTACHMENT_DIRECTORY: attachmentDirectory,
         SIGN_UP_POLICY: signUpPolicy,
+        PRIVATE_ADDRESS_ALLOW_LIST: '127.0.0.1',
       }),
       logger: createLogger('error', process.stderr),
       httpServer,
@@ -56,7 +60,12 @@ export async function startTemporaryServer(options = {}) {
     });
     cleanupSteps.push(close);
 
-    if (seed) await seedDemoData(context);
+    if (seed) {
+      const provider = await startIdentityProvider({ redirectUri: getRedirectUri(context.config) });
+      cleanupSteps.push(provider.stop);
+      await seedDemoData(context);
+      await seedSingleSignOn(context, provider);
+    }
     return { url, inboxUrl: mailSink.inboxUrl, databaseUrl, context, stop };
   } catch (error) {
     await stop();

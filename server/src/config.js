@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isAllowListEntry } from './network/allowList.js';
 
 const toInteger = (minimum, maximum) => z.coerce.number().int().min(minimum).max(maximum);
 
@@ -15,6 +16,13 @@ const serverSchema = databaseSchema.extend({
   SECRET_KEY: z.string({ error: 'must be 64 hexadecimal digits' }).regex(/^[0-9a-f]{64}$/i),
   SIGN_UP_POLICY: z.enum(['restricted', 'open']).default('restricted'),
   TRUSTED_PROXY_COUNT: toInteger(0, 10).default(0),
+  PRIVATE_ADDRESS_ALLOW_LIST: z
+    .string()
+    .transform((text) => text.split(',').map((entry) => entry.trim()))
+    .refine((entries) => entries.every(isAllowListEntry), {
+      error: 'must be host names, IP addresses or CIDR ranges, separated by commas',
+    })
+    .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -43,6 +51,7 @@ export function readConfig(environment) {
     secretKey: Buffer.from(variables.SECRET_KEY, 'hex'),
     signUpPolicy: variables.SIGN_UP_POLICY,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    privateAddressAllowList: variables.PRIVATE_ADDRESS_ALLOW_LIST,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -4,7 +4,9 @@ import { migrateDatabase } from './database/migrate.js';
 import { createApp } from './http/createApp.js';
 import { createRateLimiters, defaultRateLimits } from './http/rateLimits.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
+import { createFilteredFetch } from './network/createFilteredFetch.js';
 import { createRealtime } from './realtime/createRealtime.js';
+import { sendReturnPage as sendDeepLinkPage } from './sso/returnPage.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 // Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
@@ -29,6 +31,8 @@ export async function createServer({
   config,
   logger,
   mailer,
+  resolveTxt,
+  sendReturnPage = sendDeepLinkPage,
   httpServer = http.createServer(),
   rateLimits = defaultRateLimits,
   validateResponses = false,
@@ -37,7 +41,17 @@ export async function createServer({
   await migrateDatabase({ databaseUrl, logger });
   const database = createDatabase({ databaseUrl, logger });
   const rateLimiters = createRateLimiters(database, rateLimits);
-  const context = { config, logger, mailer, database, rateLimiters };
+  const filteredFetch = createFilteredFetch(config.privateAddressAllowList);
+  const context = {
+    config,
+    logger,
+    mailer,
+    database,
+    rateLimiters,
+    filteredFetch,
+    resolveTxt,
+    sendReturnPage,
+  };
 
   httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   httpServer.requestTimeout = REQUEST_TIMEOUT_MS;

@@ -1,3 +1,4 @@
+import { resolveTxt } from 'node:dns/promises';
 import { once } from 'node:events';
 import { readConfig } from './config.js';
 import { createServer } from './createServer.js';
@@ -8,7 +9,7 @@ import { stopOnSignal } from './stopOnSignal.js';
 try {
   const config = readConfig(process.env);
   const logger = createLogger(config.logLevel);
-  const server = await createServer({ config, logger, mailer: createMailer(config) });
+  const server = await createServer({ config, logger, mailer: createMailer(config), resolveTxt });
   await once(server.httpServer.listen(config.port), 'listening');
   stopOnSignal(server.close);
   logger.info({ port: config.port }, 'Server is ready');

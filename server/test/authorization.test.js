@@ -58,6 +58,36 @@ const cases = {
     expected: forEveryone(400),
     getRequest: ({ owner }) => ({ body: { email: owner.user.email, code: '000000' } }),
   },
+  startSso: {
+    expected: forEveryone(404),
+    getRequest: () => ({ query: { email: createEmail(), challenge: '0'.repeat(64) } }),
+  },
+  receiveSsoCallback: { expected: forEveryone(200) },
+  exchangeSsoCode: {
+    expected: forEveryone(400),
+    getRequest: () => ({ body: { code: 'unknown', verifier: '0'.repeat(64) } }),
+  },
+  getSsoSettings: { expected: forAdmins(200) },
+  setSsoRequirement: {
+    expected: forAdmins(200),
+    getRequest: () => ({ body: { isRequired: false } }),
+  },
+  // Both lack the client secret, so an admin's request ends at validation and contacts no issuer.
+  saveSsoProvider: { expected: forAdmins(400), getRequest: getIncompleteProvider },
+  testSsoConnection: { expected: forAdmins(400), getRequest: getIncompleteProvider },
+  removeSsoProvider: { expected: forAdmins(200) },
+  claimDomain: {
+    expected: forAdmins(200),
+    getRequest: () => ({ body: { domain: 'claimed.example' } }),
+  },
+  cancelDomainClaim: { expected: forAdmins(200) },
+  verifyDomainClaim: {
+    expected: forAdmins(409, 404),
+    async getRequest(fixture) {
+      const admin = await createAdmin(fixture);
+      await admin.put('/admin/sso/domain-claim', { domain: 'claimed.example' }).expect(200);
+    },
+  },
   signOut: { expected: forSignedIn(204) },
   getProfile: { expected: forSignedIn(200) },
   updateProfile: {
@@ -159,6 +189,10 @@ async function addDeactivatedOwner({ addMember }, email) {
   const admin = await createAdmin();
   await admin.patch(`/admin/users/${client.user.id}`, { isActive: false }).expect(200);
   return client;
+}
+
+function getIncompleteProvider() {
+  return { body: { issuer: server.url, clientId: 'fieldstone' } };
 }
 
 async function addPhoto({ owner, workspaceId }) {

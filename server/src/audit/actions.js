@@ -51,7 +51,17 @@ const actionsByCategory = {
       `was used${ipAddress ? ` from ${ipAddress}` : ''} after it was revoked, and was refused`,
   },
   singleSignOn: {
-    'sso.update': ({ target }) => `changed the single sign-on settings for ${target}`,
+    'sso.update': ({ target, issuer, clientId }) =>
+      `set single sign-on for ${target} to ${issuer}, with the client ${quote(clientId)} and a new secret`,
+    'sso.remove': ({ target }) => `turned off single sign-on for ${target}`,
+    'sso.require': ({ target, isRequired }) =>
+      `made single sign-on ${isRequired ? 'required' : 'optional'} for ${target}`,
+    'sso.test': ({ target, isOk }) =>
+      `tested the connection to ${target}, which ${isOk ? 'worked' : 'failed'}`,
+    'domain.claim': ({ domain }) => `started to verify the domain ${domain}`,
+    'domain.cancel': ({ domain }) => `stopped verifying the domain ${domain}`,
+    'domain.verify': ({ target, domain }) =>
+      `verified the domain ${domain}, which replaces ${target}`,
   },
   administration: {
     'organization.create': ({ target, domain, adminEmail }) =>

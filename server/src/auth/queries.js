@@ -29,6 +29,13 @@ export function getSignInStatus(database, email) {
   return database.queryRow(
     `SELECT
        EXISTS (SELECT FROM users WHERE email = $1 AND NOT is_active) AS "isDeactivated",
+       EXISTS (SELECT FROM users WHERE email = $1 AND is_admin) AS "isAdmin",
+       EXISTS (
+         SELECT FROM sso_providers JOIN organizations ON organizations.id = organization_id
+         WHERE is_required AND verified_domain = split_part($1, '@', 2) AND NOT EXISTS (
+           SELECT FROM users WHERE email = $1 AND users.organization_id <> organizations.id
+         )
+       ) AS "isSsoRequired",
        EXISTS (SELECT FROM users WHERE email = $1 AND organization_id IS NOT NULL)
          OR EXISTS (SELECT FROM organizations WHERE verified_domain = split_part($1, '@', 2))
          AS "isInOrganization",
@@ -76,6 +83,13 @@ export function deleteSession(database, sessionId) {
   return database.queryRow('DELETE FROM sessions WHERE id = $1 RETURNING device_model AS model', [
     sessionId,
   ]);
+}
+
+export async function listRecentlyExpiredSessionIds(database) {
+  const rows = await database.queryRows(
+    "SELECT id FROM sessions WHERE expires_at BETWEEN now() - interval '1 hour' AND now()",
+  );
+  return rows.map(({ id }) => id);
 }
 
 export async function deleteExpiredCodes(database) {

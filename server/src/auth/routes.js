@@ -6,8 +6,9 @@ export function createSignInRoutes(context) {
   const router = Router();
 
   router.post('/auth/code', async (request, response) => {
-    await requestCode(context, { email: request.body.email, ipAddress: request.ip });
-    response.json({});
+    const { email } = request.body;
+    const { isSsoRequired } = await requestCode(context, { email, ipAddress: request.ip });
+    response.json(isSsoRequired ? { isSsoRequired } : {});
   });
 
   router.post('/auth/verify', async (request, response) => {

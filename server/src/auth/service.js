@@ -9,9 +9,9 @@ import { createSession } from './sessions.js';
 const CODE_LIFETIME_MINUTES = 10;
 const ATTEMPTS_PER_CODE = 5;
 
-async function canSignIn(database, { email, signUpPolicy }) {
-  const { isDeactivated, isInOrganization, isInvited } = await getSignInStatus(database, email);
-  if (isDeactivated) return false;
+function canUseCode(status, { signUpPolicy }) {
+  const { isDeactivated, isSsoRequired, isAdmin, isInOrganization, isInvited } = status;
+  if (isDeactivated || (isSsoRequired && !isAdmin)) return false;
   return signUpPolicy === 'open' || isInOrganization || isInvited;
 }
 
@@ -27,6 +27,17 @@ function renderCodeMail(code) {
   });
 }
 
+function renderSsoMail() {
+  return renderMail({
+    subject: 'Sign in to Fieldstone with single sign-on',
+    heading: 'Use your company account',
+    paragraphs: [
+      'Your organization does not use sign-in codes. In the app, choose “Continue with SSO”.',
+    ],
+    footer: 'If you did not try to sign in, you can ignore this e-mail.',
+  });
+}
+
 async function issueCode({ database, config }, email) {
   const code = generateCode();
   const codeHash = hashCode({ secretKey: config.secretKey, email, code });
@@ -34,22 +45,27 @@ async function issueCode({ database, config }, email) {
   return code;
 }
 
+/** Returns `{isSsoRequired}`, which is the same for an organization's admins and other members. */
 export async function requestCode(context, { email: input, ipAddress }) {
   const { database, config, mailer, rateLimiters } = context;
   const email = parseEmailAddress(input);
   await rateLimiters.codeRequestsPerIp.consume(ipAddress);
   await rateLimiters.codeRequestsPerEmail.consume(email);
 
-  const isAllowed = await canSignIn(database, { email, signUpPolicy: config.signUpPolicy });
-  const code = isAllowed ? await issueCode(context, email) : null;
+  const status = await getSignInStatus(database, email);
+  const { isSsoRequired } = status;
+  const code = canUseCode(status, config) ? await issueCode(context, email) : null;
   try {
     if (code) await mailer.sendMail({ to: email, ...renderCodeMail(code) });
+    // Also a mail, so that the response time does not reveal who is an admin.
+    else if (isSsoRequired) await mailer.sendMail({ to: email, ...renderSsoMail() });
     // Contact the SMTP server either way, so that an outage does not reveal who may sign in.
     else await mailer.verifyConnection();
   } catch (cause) {
     await rateLimiters.codeRequestsPerEmail.refund(email);
     throw new ApiError('mail_unavailable', { cause });
   }
+  return { isSsoRequired };
 }
 
 export async function verifyCode(context, { email: input, code, device, ipAddress }) {
@@ -64,7 +80,7 @@ export async function verifyCode(context, { email: input, code, device, ipAddres
   const result = await database.runTransaction(async (transaction) => {
     const attempt = { email, codeHash, maximumAttempts: ATTEMPTS_PER_CODE };
     if (!(await redeemCode(transaction, attempt))) return null;
-    if (!(await canSignIn(transaction, { email, signUpPolicy: config.signUpPolicy }))) return null;
+    if (!canUseCode(await getSignInStatus(transaction, email), config)) return null;
     const user = await registerUser(context, transaction, email);
     const token = await createSession(transaction, { userId: user.id, device });
     return { token, user: addUserPermissions(user, config) };

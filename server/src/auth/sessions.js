@@ -6,6 +6,7 @@ import {
   deleteSession,
   findSession,
   insertSession,
+  listRecentlyExpiredSessionIds,
   recordDeviceErasure,
   recordSessionUse,
 } from './queries.js';
@@ -55,6 +56,11 @@ export async function authenticateToken({ database, config }, token) {
     await recordUserSeen(database, session.user.id);
   }
   return { id: session.id, user: addUserPermissions(session.user, config) };
+}
+
+/** A socket that only listens is never authenticated again, and would outlive its session. */
+export async function disconnectExpiredSessions({ database, realtime }) {
+  for (const id of await listRecentlyExpiredSessionIds(database)) realtime.disconnectSession(id);
 }
 
 export async function signOut({ database, realtime }, session) {

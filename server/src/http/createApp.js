@@ -15,6 +15,7 @@ import { createSessionGuard } from '../auth/sessionGuard.js';
 import { createSessionRoutes, createSignInRoutes } from '../auth/routes.js';
 import { createJoinRoutes, createMemberRoutes } from '../members/routes.js';
 import { createNotificationRoutes } from '../notifications/routes.js';
+import { createSsoAdminRoutes, createSsoSignInRoutes } from '../sso/routes.js';
 import { createSyncRoutes } from '../sync/routes.js';
 import { createUserRoutes } from '../users/routes.js';
 import { createWorkspaceRoutes } from '../workspaces/routes.js';
@@ -59,6 +60,7 @@ export function createApp(context, { validateResponses }) {
 
   app.use(createHealthRoutes(context));
   app.use(createSignInRoutes(context));
+  app.use(createSsoSignInRoutes(context));
   app.use(createJoinRoutes(context));
 
   app.use(requireSession);
@@ -71,6 +73,7 @@ export function createApp(context, { validateResponses }) {
   app.use(createNotificationRoutes(context));
   app.use(createAdminRoutes(context));
   app.use(createApiKeyRoutes(context));
+  app.use(createSsoAdminRoutes(context));
   app.use(createAuditRoutes(context));
 
   app.use(handleError);

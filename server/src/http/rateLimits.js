@@ -10,6 +10,8 @@ export const defaultRateLimits = {
   codeRequestsPerIp: { points: 300, duration: 15 * MINUTE },
   failedCodeAttemptsPerEmail: { points: 15, duration: 24 * HOUR },
   codeAttemptsPerIp: { points: 1000, duration: 15 * MINUTE },
+  ssoAttemptsPerIp: { points: 1000, duration: 15 * MINUTE },
+  ssoChecksPerOrganization: { points: 60, duration: 15 * MINUTE },
   invitationsPerUser: { points: 500, duration: HOUR },
   messagesPerUser: { points: 300, duration: MINUTE },
 };

@@ -20,6 +20,7 @@ export class TestClient {
 
   get = (path) => this.request('get', path);
   post = (path, body) => this.request('post', path, body);
+  put = (path, body) => this.request('put', path, body);
   patch = (path, body) => this.request('patch', path, body);
   delete = (path) => this.request('delete', path);
 
