@@ -1,3 +1,4 @@
+import { attachPhotos, queueComment, refuseUploads } from './support/comments.js';
 import { expect, test } from './support/fixtures.js';
 import {
   getButton,
@@ -7,12 +8,6 @@ import {
   saveForm,
 } from './support/rowForm.js';
 import { answerDialog } from './support/sharedTable.js';
-
-async function sendComment(page, text) {
-  await getTextInput(page, 'Add a comment').fill(text);
-  await getButton(page, 'Send').click();
-  await page.getByRole('img', { name: 'Waiting to send' }).waitFor();
-}
 
 async function listServerComments({ owner, workspace }) {
   const { messages } = await owner.request('GET', `/sync/pull?workspaceId=${workspace.id}`);
@@ -27,7 +22,7 @@ test('a comment on a row made offline syncs with the row', async ({ server, open
   await page.getByRole('textbox', { name: /^Site/ }).fill('Harbor gate');
   await saveForm(page);
 
-  await sendComment(page, 'Lock is rusty');
+  await queueComment(page, 'Lock is rusty');
   await expect(getButton(page, 'Harbor gate').getByLabel('1 comment')).toBeVisible();
   await device.setAirplaneMode(false);
 
@@ -52,7 +47,7 @@ test('a refused comment is retried from Sync status', async ({ server, openDevic
   const visits = await openVisitRow({ server, openDevice });
   const { device, page, owner, row } = visits;
   await device.setAirplaneMode(true);
-  await sendComment(page, 'Pump replaced');
+  await queueComment(page, 'Pump replaced');
   await owner.deleteRow(row);
   await device.setAirplaneMode(false);
   await page.getByText('This row was deleted').waitFor();
@@ -64,4 +59,27 @@ test('a refused comment is retried from Sync status', async ({ server, openDevic
   await answerDialog(device, 'Restore and retry');
 
   await expect.poll(() => listServerComments(visits)).toEqual(['Pump replaced']);
+});
+
+test('Sync status shows a waiting photo, and retries it after a refusal', async ({
+  server,
+  openDevice,
+}) => {
+  const { device, page, owner, workspace } = await openVisitRow({ server, openDevice });
+  await device.setAirplaneMode(true);
+  await attachPhotos(page, ['Gauge.jpg']);
+  await queueComment(page, 'Reading is low');
+  await page.getByRole('tab', { name: 'Sync' }).click();
+  await expect(page.getByLabel(/^1 photo · \d+ kB$/)).toBeVisible();
+
+  const acceptUploads = await refuseUploads(page);
+  await device.setAirplaneMode(false);
+  const card = page.getByRole('group', { name: 'Gauge.jpg' });
+  await expect(card).toContainText('This file is too large for the server');
+  await acceptUploads();
+  await card.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  const { attachments } = await owner.request('GET', `/sync/pull?workspaceId=${workspace.id}`);
+  expect(attachments).toMatchObject([{ isUploaded: true }]);
 });

@@ -3,7 +3,7 @@ import { createStyles, useLayout } from '../../theme/index.js';
 import { ActionMenu, SegmentedControl } from '../ui/index.js';
 import { useWorkspaceActions } from '../workspaces/useWorkspaceActions.js';
 import { WorkspaceIcon } from '../workspaces/WorkspaceIcon.js';
-import { openWorkspaceList, openWorkspaceTab } from './navigation.js';
+import { navigateBack, openWorkspaceList, openWorkspaceTab } from './navigation.js';
 import { Screen } from './Screen.js';
 import { BottomBarContext } from './screenInsets.js';
 import { SyncSubtitle } from './SyncSubtitle.js';
@@ -45,7 +45,7 @@ function WorkspaceScreen({
     <BottomBarContext value>
       <Screen
         {...screenProps}
-        onBack={isCompact ? openWorkspaceList : undefined}
+        onBack={isCompact ? navigateBack : undefined}
         leading={!isCompact && icon}
         title={(isCompact && compactTitle) || workspace.name}
         subtitle={<SyncSubtitle workspaceId={workspace.id} />}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns';
 import { useMemo, useState } from 'react';
 import { formatRecentTime } from '../../components/format/formatRecentTime.js';
+import { groupByDay } from '../../components/format/groupByDay.js';
 import { useTimeContext } from '../../components/format/useTimeContext.js';
 import { useBottomInset } from '../../components/shell/screenInsets.js';
 import { AppText, Card, EmptyState, ErrorState, SkeletonList } from '../../components/ui/index.js';
@@ -10,7 +11,6 @@ import { useNotifications } from '../../data/notifications/notificationHooks.js'
 import { getErrorMessage } from '../../data/runtime/CommandError.js';
 import { useSyncStatus } from '../../data/sync/syncHooks.js';
 import { createStyles, useLayout } from '../../theme/index.js';
-import { groupByDay } from './groupByDay.js';
 import { NotificationRow } from './NotificationRow.js';
 import { useOpenNotification } from './useOpenNotification.js';
 
@@ -71,7 +71,7 @@ export function NotificationList({ filter, onShowAll }) {
     if (hasMore) setLimit(notifications.length + pageSize);
   }
 
-  function renderItem({ item: { type, day, notification, isFirst, isLast }, index }) {
+  function renderItem({ item: { type, day, entry: notification, isFirst, isLast }, index }) {
     if (type === 'day') return <DayHeading day={day} isFirst={index === 0} {...{ timeContext }} />;
     return (
       <NotificationRow

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { EmailSwitchCard } from '../../components/notifications/EmailSwitchCard.js';
 import { MainScaffold } from '../../components/shell/MainScaffold.js';
 import { SyncSubtitle } from '../../components/shell/SyncSubtitle.js';
-import { Button, useToast } from '../../components/ui/index.js';
+import { Button, IconButton, useToast } from '../../components/ui/index.js';
 import { markAllNotificationsRead } from '../../data/notifications/notificationCommands.js';
 import { useUnreadNotificationCount } from '../../data/notifications/notificationHooks.js';
 import { useCommand } from '../../data/runtime/useCommand.js';
@@ -14,9 +14,10 @@ import { NotificationList } from './NotificationList.js';
 
 const [allFilter] = notificationFilters;
 const sidebarWidth = 300;
+const minimumWidthForLabel = 340;
 
 function MarkAllReadButton() {
-  const { isCompact } = useLayout();
+  const { isCompact, width, fontScale } = useLayout();
   const showToast = useToast();
   const { run, isRunning } = useCommand(markAllNotificationsRead);
 
@@ -25,13 +26,16 @@ function MarkAllReadButton() {
     if (!isOk) showToast(errorMessage, { tone: 'error' });
   }
 
+  const props = { loading: isRunning, onPress: markAllRead };
+  if (width / fontScale < minimumWidthForLabel) {
+    return <IconButton icon="check-all" accessibilityLabel="Mark all read" {...props} />;
+  }
   return (
     <Button
       label="Mark all read"
       icon={isCompact ? undefined : 'check-all'}
       variant={isCompact ? 'text' : 'secondary'}
-      loading={isRunning}
-      onPress={markAllRead}
+      {...props}
     />
   );
 }

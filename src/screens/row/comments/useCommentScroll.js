@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 const highlightDuration = 4_000;
@@ -9,18 +9,26 @@ const highlightDuration = 4_000;
  */
 export function useCommentScroll({ scrollRef, scrollToView, linkedCommentId }) {
   const sectionRef = useRef(null);
-  const linkedCommentRef = useRef(null);
-  const [revealedId, setRevealedId] = useState(null);
+  const linkedViewRef = useRef(null);
+  const [mountedId, setMountedId] = useState(null);
   const [expiredId, setExpiredId] = useState(null);
   const [isComposerFocused, setIsComposerFocused] = useState(false);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const highlightedId = linkedCommentId === expiredId ? null : linkedCommentId;
 
+  const linkedCommentRef = useCallback(
+    (view) => {
+      linkedViewRef.current = view;
+      if (view) setMountedId(linkedCommentId);
+    },
+    [linkedCommentId],
+  );
+
   useEffect(() => {
-    if (!revealedId) return undefined;
-    const timer = setTimeout(() => setExpiredId(revealedId), highlightDuration);
+    if (!mountedId) return undefined;
+    const timer = setTimeout(() => setExpiredId(mountedId), highlightDuration);
     return () => clearTimeout(timer);
-  }, [revealedId]);
+  }, [mountedId]);
 
   function revealComposer() {
     if (isKeyboardVisible) scrollRef.current?.assureFocusedInputVisible();
@@ -28,12 +36,8 @@ export function useCommentScroll({ scrollRef, scrollToView, linkedCommentId }) {
   }
 
   function handleContentSizeChange() {
-    if (isComposerFocused) {
-      revealComposer();
-    } else if (highlightedId && linkedCommentRef.current) {
-      scrollToView(linkedCommentRef.current);
-      setRevealedId(highlightedId);
-    }
+    if (isComposerFocused) revealComposer();
+    else if (highlightedId) scrollToView(linkedViewRef.current);
   }
 
   return {
