@@ -43,9 +43,9 @@ function Viewfinder({ ref, onReady, style }) {
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const canvas = canvasRef.current;
-      const blob = await new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg'));
+      const uri = canvas.toDataURL('image/jpeg');
       drawScene(canvas);
-      return URL.createObjectURL(blob);
+      return uri;
     },
   }));
 

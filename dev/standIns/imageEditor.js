@@ -6,9 +6,9 @@ export const imageEditor = {
     const scale = Math.min(1, maximumSide / Math.max(bitmap.width, bitmap.height));
     const width = Math.round(bitmap.width * scale);
     const height = Math.round(bitmap.height * scale);
-    const canvas = new OffscreenCanvas(width, height);
+    const canvas = Object.assign(document.createElement('canvas'), { width, height });
     canvas.getContext('2d').drawImage(bitmap, 0, 0, width, height);
-    const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: 0.82 });
-    return { uri: URL.createObjectURL(blob), width, height };
+    // Chromium runs `toBlob` in idle time, which takes seconds while a spinner animates.
+    return { uri: canvas.toDataURL(`image/${format}`, 0.82), width, height };
   },
 };

@@ -7,7 +7,7 @@ import { AppText, Icon } from '../ui/index.js';
 import { FileBadge } from './FileBadge.js';
 
 const minimumCaptionedSize = 64;
-const badgeSize = 36;
+const badgeSize = 32;
 const iconsByState = { awaited: 'cloud-clock-outline', missing: 'file-remove-outline' };
 
 /** Returns the path of the smallest file on the device that shows the photo, or undefined. */

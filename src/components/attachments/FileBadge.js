@@ -4,7 +4,7 @@ import { createStyles, useTheme } from '../../theme/index.js';
 import { AppText, Icon } from '../ui/index.js';
 import { getFileBadge } from './describeAttachment.js';
 
-const minimumLabelledSize = 36;
+const minimumLabelledSize = 32;
 
 /** A coloured square with the file's extension. */
 export function FileBadge({ name, size, style }) {

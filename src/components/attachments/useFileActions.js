@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useAdapters } from '../../adapters/AdapterContext.js';
 import { fetchFile } from '../../data/attachments/attachmentCommands.js';
 import { getErrorMessage } from '../../data/runtime/CommandError.js';
@@ -21,17 +23,23 @@ export function useFileActions() {
   const { fileExport } = useAdapters();
   const showToast = useToast();
   const showUnavailable = useUnavailableToast();
+  const fetchingIds = useRef(new Set());
 
   async function exportFile(attachment, action, failureMessage) {
-    const { name, mime, state } = attachment;
+    const { id, name, mime, state } = attachment;
     if (messagesByState[state]) return showToast(messagesByState[state]);
+    // A second press during the download would hand the file over twice.
+    if (fetchingIds.current.has(id)) return undefined;
 
     let path;
     try {
+      fetchingIds.current.add(id);
       path = await fetchFile(session, { attachment });
     } catch (error) {
       if (error.isCancelled) return undefined;
       return showToast(getDownloadErrorMessage(error), { tone: 'error' });
+    } finally {
+      fetchingIds.current.delete(id);
     }
     return action({ path, name, mime }).catch(() => showToast(failureMessage, { tone: 'error' }));
   }
