@@ -20,6 +20,7 @@ function useLocation() {
 
 function useMainNavigationProps() {
   const { destinationKey } = useLocation();
+  const { user } = useAccount();
   const { failedCount } = useSyncStatus();
   const unreadCount = useUnreadNotificationCount();
   const navigationRef = useNavigationContainerRef();
@@ -34,7 +35,9 @@ function useMainNavigationProps() {
     },
   };
   return {
-    items: mainDestinations.map((item) => ({ ...item, ...badges[item.key] })),
+    items: mainDestinations
+      .filter(({ isAdminOnly }) => !isAdminOnly || user?.isAdmin)
+      .map((item) => ({ ...item, ...badges[item.key] })),
     activeKey: destinationKey,
     onSelect: (key) => openDestination(key, destinationKey, navigationRef.getRootState()),
   };

@@ -22,6 +22,14 @@ export const mainDestinations = [
     activeIcon: 'cloud-sync',
   },
   {
+    key: 'admin',
+    label: 'Admin',
+    path: '/admin',
+    icon: 'shield-account-outline',
+    activeIcon: 'shield-account',
+    isAdminOnly: true,
+  },
+  {
     key: 'account',
     label: 'Account',
     path: '/account',

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useBottomInset } from '../../../components/shell/screenInsets.js';
 import { EmptyState } from '../../../components/ui/index.js';
@@ -32,6 +33,12 @@ export function SectionList({
   const { isCompact, isShort, gap } = useLayout();
   const bottomInset = useBottomInset();
   const isPinned = !isCompact && !isShort;
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    if (list.isOutdated) listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [list.isOutdated]);
+
   const top = (
     <View style={{ gap }}>
       <StaleBanner query={list} />
@@ -48,6 +55,7 @@ export function SectionList({
       {isPinned && top}
       <View style={[styles.fill, isPinned && [styles.surface, styles.bottom]]}>
         <FlashList
+          ref={listRef}
           {...getPagedListProps(list)}
           {...usePullToRefresh()}
           keyExtractor={(item) => item.id}

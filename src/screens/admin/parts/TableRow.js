@@ -57,7 +57,8 @@ function Cell({ column, content }) {
 
 /**
  * One row of a table. `cells` holds a string or an element for each of `columns.cells`. Compact
- * widths show `summary` and `badge` in their place, and screen readers hear `summary`.
+ * widths show `summary` and `badge` in their place, and screen readers hear `summary`. `flag` is
+ * shown under the name at every width.
  */
 export function TableRow({
   columns,
@@ -67,6 +68,7 @@ export function TableRow({
   cells,
   summary,
   badge,
+  flag,
   action,
   onPress,
 }) {
@@ -97,6 +99,7 @@ export function TableRow({
               {summary}
             </AppText>
           )}
+          {flag ? <View style={styles.badge}>{flag}</View> : null}
           {isCompact && badge ? <View style={styles.badge}>{badge}</View> : null}
         </View>
         {isCompact

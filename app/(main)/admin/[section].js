@@ -1,0 +1,1 @@
+export { AdminSectionScreen as default } from '../../../src/screens/admin/AdminScreen.js';

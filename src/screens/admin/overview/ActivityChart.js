@@ -1,0 +1,117 @@
+import { accentColors } from '@fieldstone/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Line, Rect } from 'react-native-svg';
+import { AppText } from '../../../components/ui/index.js';
+import { createStyles, useTheme } from '../../../theme/index.js';
+import { describeActivity, formatActivityDate, getAxisMaximum } from './activitySummary.js';
+
+const [blue, , orange] = accentColors;
+const plotHeight = 132;
+const barWidthRatio = 0.62;
+const barRadius = 2.5;
+const minimumBarHeight = 2;
+const gridRatios = [1, 0.5, 0];
+
+function useSeriesColors() {
+  const { getAccent } = useTheme();
+  return { changes: getAccent(blue).text, messages: getAccent(orange).text };
+}
+
+function Plot({ days, width, maximum }) {
+  const { colors } = useTheme();
+  const seriesColors = useSeriesColors();
+  const dayWidth = width / days.length;
+  const barWidth = dayWidth * barWidthRatio;
+  const getHeight = (count) =>
+    count === 0 ? 0 : Math.max(minimumBarHeight, (count / maximum) * (plotHeight - 2));
+
+  return (
+    <Svg width={width} height={plotHeight}>
+      {gridRatios.map((ratio) => {
+        const y = 0.5 + (1 - ratio) * (plotHeight - 1);
+        return <Line key={ratio} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />;
+      })}
+      {days.map(({ date, changeCount, messageCount }, index) => {
+        const bar = { x: (index + 0.5) * dayWidth - barWidth / 2, width: barWidth, rx: barRadius };
+        const changesHeight = getHeight(changeCount);
+        const messagesHeight = getHeight(messageCount);
+        const changesTop = plotHeight - 1 - changesHeight;
+        const messagesTop = changesTop - 1 - messagesHeight;
+        return (
+          <G key={date}>
+            <Rect {...bar} y={changesTop} height={changesHeight} fill={seriesColors.changes} />
+            <Rect {...bar} y={messagesTop} height={messagesHeight} fill={seriesColors.messages} />
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}
+
+function LegendItem({ label, color }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.legendItem}>
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <AppText variant="metadata" color="textSecondary">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** One bar a day: changes, with messages stacked on them. */
+export function ActivityChart({ days, timeContext }) {
+  const styles = useStyles();
+  const seriesColors = useSeriesColors();
+  const [width, setWidth] = useState(0);
+  const maximum = getAxisMaximum(days);
+  const labelledDays = [days[0], days[Math.floor(days.length / 2)], days.at(-1)];
+  const labelProps = { variant: 'metadata', color: 'textSecondary', maxFontSizeMultiplier: 1.4 };
+
+  return (
+    <View accessible role="img" accessibilityLabel={describeActivity(days, timeContext)}>
+      <View style={styles.chart}>
+        <View style={styles.valueAxis}>
+          {gridRatios.map((ratio) => (
+            <AppText key={ratio} {...labelProps} isTabular>
+              {(maximum * ratio).toLocaleString()}
+            </AppText>
+          ))}
+        </View>
+        <View style={styles.fill}>
+          <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+            {width > 0 && <Plot days={days} width={width} maximum={maximum} />}
+          </View>
+          <View style={styles.dateAxis}>
+            {labelledDays.map((day) => (
+              <AppText key={day.date} {...labelProps}>
+                {formatActivityDate(day, timeContext)}
+              </AppText>
+            ))}
+          </View>
+        </View>
+      </View>
+      <View style={styles.legend}>
+        <LegendItem label="Changes to tables" color={seriesColors.changes} />
+        <LegendItem label="Messages" color={seriesColors.messages} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  fill: { flex: 1, minWidth: 0 },
+  chart: { flexDirection: 'row', gap: spacing.sm },
+  valueAxis: {
+    height: plotHeight + spacing.lg,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  plot: { height: plotHeight, marginVertical: spacing.sm },
+  dateAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginTop: spacing.md },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.round },
+}));
