@@ -1457,17 +1457,12 @@ components:
       additionalProperties: false
       required: [issuer, clientId]
       properties:
-        issuer: { $ref: '#/components/schemas/SsoText' }
-        clientId: { $ref: '#/components/schemas/SsoText' }
+        issuer: { type: string }
+        clientId: { type: string }
         clientSecret:
           description: May be omitted while `issuer` and `clientId` are the stored ones.
-          allOf:
-            - $ref: '#/components/schemas/SsoText'
-    SsoText:
-      type: string
-      maxLength: 1000
-      description: Printable ASCII with at least one character that is not a space.
-      pattern: '^ *[!-~][ -~]*$'
+          type: string
+          pattern: '\S'
     SsoSettings:
       type: object
       required: [domain, domainClaim, redirectUri, provider, isRequired]

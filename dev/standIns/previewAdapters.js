@@ -2,6 +2,7 @@ import { appState } from '../../src/adapters/appState.js';
 import { clipboard } from '../../src/adapters/clipboard.js';
 import { clock } from '../../src/adapters/clock.js';
 import { createId } from '../../src/adapters/createId.js';
+import { createVerifier } from '../../src/adapters/createVerifier.js';
 import { defaultServerUrl } from '../../src/adapters/defaultServerUrl.js';
 import { device } from '../../src/adapters/device.js';
 import { keyValueStorage } from '../../src/adapters/keyValueStorage.js';
@@ -17,6 +18,7 @@ import { filePicker } from './filePicker.js';
 import { imageEditor } from './imageEditor.js';
 import { network } from './network.js';
 import { secureStorage } from './secureStorage.js';
+import { SignInWebView, systemBrowser } from './signInPages.js';
 import { silentHaptics } from './silentHaptics.js';
 
 /** The real adapters whose libraries work in a browser, and stand-ins for the others. */
@@ -26,6 +28,7 @@ export const previewAdapters = {
   clipboard,
   clock,
   createId,
+  createVerifier,
   DatePicker,
   // The browser tests set this key to give each device its own server address.
   defaultServerUrl: localStorage.getItem('preview.serverUrl') ?? defaultServerUrl,
@@ -41,6 +44,8 @@ export const previewAdapters = {
   locale,
   network,
   secureStorage,
+  SignInWebView,
   sqlite,
+  systemBrowser,
   systemSettings,
 };

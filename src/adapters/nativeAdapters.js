@@ -3,6 +3,7 @@ import { camera } from './camera.js';
 import { clipboard } from './clipboard.js';
 import { clock } from './clock.js';
 import { createId } from './createId.js';
+import { createVerifier } from './createVerifier.js';
 import { DatePicker } from './DatePicker.js';
 import { defaultServerUrl } from './defaultServerUrl.js';
 import { device } from './device.js';
@@ -17,7 +18,9 @@ import { keyValueStorage } from './keyValueStorage.js';
 import { locale } from './locale.js';
 import { network } from './network.js';
 import { secureStorage } from './secureStorage.js';
+import { SignInWebView } from './SignInWebView.js';
 import { sqlite } from './sqlite.js';
+import { systemBrowser } from './systemBrowser.js';
 import { systemSettings } from './systemSettings.js';
 
 /** Everything that the app needs from the device. Each module documents its own contract. */
@@ -27,6 +30,7 @@ export const nativeAdapters = {
   clipboard,
   clock,
   createId,
+  createVerifier,
   DatePicker,
   defaultServerUrl,
   device,
@@ -41,6 +45,8 @@ export const nativeAdapters = {
   locale,
   network,
   secureStorage,
+  SignInWebView,
   sqlite,
+  systemBrowser,
   systemSettings,
 };

@@ -1,4 +1,4 @@
-import { randomFillSync } from 'node:crypto';
+import { createHash, randomFillSync } from 'node:crypto';
 
 import appConfig from '../../../app.json';
 import { createBackgroundModules } from './createBackgroundModules.js';
@@ -32,7 +32,11 @@ function createExpoModules() {
         return true;
       },
     },
-    ExpoCrypto: { getRandomValues: randomFillSync },
+    ExpoCrypto: {
+      getRandomValues: randomFillSync,
+      digestStringAsync: async (algorithm, text, { encoding }) =>
+        createHash(algorithm).update(text).digest(encoding),
+    },
     ExpoDevice: { modelName: 'Test tablet' },
     ExpoHaptics: {
       impactAsync: async (style) => void nativeDevice.hapticEvents.push(style),

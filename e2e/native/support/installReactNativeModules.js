@@ -48,6 +48,10 @@ export function installReactNativeModules() {
       nativeDevice.exportedFiles.push({ target: 'viewer', uri, mimeType });
     },
   });
+  defineNativeModule('RNCWebViewModule', {
+    shouldStartLoadWithLockIdentifier: (shouldStart) =>
+      nativeDevice.webViewDecisions.push(shouldStart),
+  });
   // Android's dialogs. A test sets their results with `open.mockResolvedValueOnce`.
   for (const name of [
     'RNCDatePicker',
@@ -65,5 +69,6 @@ export function installReactNativeModules() {
   AppState.addEventListener = (type, listener) =>
     DeviceEventEmitter.addListener(type === 'change' ? 'appStateDidChange' : type, listener);
   Linking.addEventListener = (type, listener) => DeviceEventEmitter.addListener(type, listener);
+  Linking.openURL = async (url) => void nativeDevice.openedUrls.push(url);
   Linking.getInitialURL = async () => nativeDevice.launchUrl;
 }

@@ -15,12 +15,15 @@ function createInitialState() {
     launchUrl: null,
     locale: { languageTag: 'en-US', decimalSeparator: '.' },
     calendar: { timeZone: 'UTC', uses24hourClock: false },
+    openedUrls: [],
     permissionRequests: [],
     /** The `{ name, mime, bytes }` of the files that the user chooses in the next picker. */
     pickedFiles: [],
     scheduledTasks: new Map(),
     secureItems: new Map(),
     sqliteConnections: new Map(),
+    /** For each navigation that a WebView asked about, whether the app let it load. */
+    webViewDecisions: [],
   };
 }
 

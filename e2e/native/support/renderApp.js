@@ -84,10 +84,10 @@ export async function renderApp(server, { size = 'landscape', launchUrl = null }
       act(() => emitConnectionChange(!isEnabled));
     },
 
-    /** Starts the app again on the same stored data. */
-    async restart() {
+    /** Starts the app again on the same stored data, optionally opened by `launchUrl`. */
+    async restart(options = {}) {
       await closeApp();
-      nativeDevice.launchUrl = null;
+      nativeDevice.launchUrl = options.launchUrl ?? null;
       view = render(<App />);
     },
 

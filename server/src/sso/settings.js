@@ -1,4 +1,4 @@
-import { getIssuerProblem, normalizeIssuer } from '@fieldstone/domain';
+import { getProviderProblems, normalizeIssuer } from '@fieldstone/domain';
 import { runAdminAction } from '../admin/runAdminAction.js';
 import { recordAuditEntry } from '../audit/recordAuditEntry.js';
 import { ApiError } from '../errors.js';
@@ -43,21 +43,15 @@ export function changeSettings(context, admin, change) {
   });
 }
 
-/**
- * Returns `{issuer, clientId, clientSecret}` from an admin's input. The stored secret is used only
- * for the stored issuer and client id, or an admin could read it by naming an issuer of their own.
- */
+/** Returns `{issuer, clientId, clientSecret}` from an admin's input, with the stored secret if omitted. */
 export async function readProviderInput(database, { config, organizationId, input }) {
-  const problem = getIssuerProblem(input.issuer);
+  const stored = await queries.findProvider(database, organizationId);
+  const problem = Object.values(getProviderProblems(input, stored)).find(Boolean);
   if (problem) throw new ApiError('invalid_request', { message: problem });
   const issuer = normalizeIssuer(input.issuer);
   const clientId = input.clientId.trim();
   if (input.clientSecret) return { issuer, clientId, clientSecret: input.clientSecret.trim() };
 
-  const stored = await queries.findProvider(database, organizationId);
-  if (stored?.issuer !== issuer || stored.clientId !== clientId) {
-    throw new ApiError('invalid_request', { message: 'Enter the client secret.' });
-  }
   const keySource = { secretKey: config.secretKey, organizationId };
   const clientSecret = decryptClientSecret(stored.encryptedClientSecret, keySource);
   return { issuer, clientId, clientSecret };

@@ -33,6 +33,7 @@ function RootStack() {
         </Stack.Protected>
         <Stack.Protected guard={homePath === '/sign-in' || isSessionExpired}>
           <Stack.Screen name="sign-in" />
+          <Stack.Screen name="sso" />
         </Stack.Protected>
       </Stack>
       <MediaHost />

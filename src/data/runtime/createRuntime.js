@@ -13,6 +13,7 @@ import { eraseSyncedData } from '../../sync/eraseSyncedData.js';
 import { eraseAllFiles, eraseSyncedFiles } from '../../sync/files/fileStorage.js';
 import { defaultSyncTiming } from '../../sync/startSync.js';
 import { syncOnce } from '../../sync/syncOnce.js';
+import { createSsoSignIn } from '../sso/createSsoSignIn.js';
 import { countUnsentWork } from '../sync/syncQueries.js';
 import { createDeviceAccounts } from './deviceAccounts.js';
 import { openSession } from './openSession.js';
@@ -132,6 +133,13 @@ export async function createRuntime(adapters, timingOverrides) {
       });
       await enqueueTransition(() => startSession({ ...credentials, serverUrl: url }));
     },
+
+    sso: createSsoSignIn({
+      adapters,
+      getServerUrl,
+      createPublicApi,
+      signIn: (credentials) => enqueueTransition(() => startSession(credentials)),
+    }),
 
     /** Erases local data. Unsent work waits for this user's next sign-in, unless discarded. */
     signOut({ discardUnsent = false } = {}) {

@@ -16,7 +16,7 @@ export function useCommand(command) {
 
 /** Like `useCommand`, for an async function that needs no session. */
 export function useOperation(operation) {
-  const { mutateAsync, isPending, error, reset } = useMutation({ mutationFn: operation });
+  const { mutateAsync, data, isPending, error, reset } = useMutation({ mutationFn: operation });
 
   async function run(parameters) {
     try {
@@ -26,5 +26,12 @@ export function useOperation(operation) {
     }
   }
 
-  return { run, isRunning: isPending, error, errorMessage: error && getErrorMessage(error), reset };
+  return {
+    run,
+    result: data,
+    isRunning: isPending,
+    error,
+    errorMessage: error && getErrorMessage(error),
+    reset,
+  };
 }

@@ -8,24 +8,41 @@ import { createStyles } from '../../theme/index.js';
 import { RetryBanner } from './RetryBanner.js';
 import { ServerSheet } from './ServerSheet.js';
 import { SignInLayout } from './SignInLayout.js';
+import { SsoButton } from './sso/SsoButton.js';
+import { useOpenSso } from './sso/useOpenSso.js';
 
 export function EmailStep({ email, onChangeEmail, onCodeSent }) {
   const styles = useStyles();
   const { serverUrl, signOutMessage } = useAccount();
   const requestCode = useRequestCode();
+  const openSso = useOpenSso();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
   const isEmailValid = isEmailAddress(email);
+  const isBusy = requestCode.isRunning || openSso.isRunning;
+
+  function clearErrors() {
+    requestCode.reset();
+    openSso.reset();
+  }
+
+  /** Shows what is missing, and returns whether a request can be sent. */
+  function prepareRequest() {
+    setIsSubmitted(true);
+    if (!isEmailValid || isBusy) return false;
+    clearErrors();
+    if (!serverUrl) setIsServerSheetOpen(true);
+    return Boolean(serverUrl);
+  }
 
   async function submitEmail() {
-    setIsSubmitted(true);
-    if (!isEmailValid || requestCode.isRunning) return;
-    if (!serverUrl) {
-      setIsServerSheetOpen(true);
-      return;
-    }
-    const { isOk } = await requestCode.run(email);
-    if (isOk) onCodeSent(email);
+    if (!prepareRequest()) return;
+    const { isOk, result } = await requestCode.run(email);
+    if (isOk) onCodeSent({ email, isSsoRequired: result.isSsoRequired });
+  }
+
+  function continueWithSso() {
+    if (prepareRequest()) openSso.run(email);
   }
 
   const serverRow = (
@@ -37,7 +54,7 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }) {
         variant="text"
         label={serverUrl ? 'Change' : 'Choose'}
         accessibilityLabel={serverUrl ? 'Change server' : 'Choose server'}
-        disabled={requestCode.isRunning}
+        disabled={isBusy}
         onPress={() => setIsServerSheetOpen(true)}
       />
     </View>
@@ -66,14 +83,16 @@ export function EmailStep({ email, onChangeEmail, onCodeSent }) {
         frameStyle={styles.emailFrame}
       />
       <RetryBanner message={requestCode.errorMessage} onRetry={submitEmail} />
+      <RetryBanner message={openSso.errorMessage} onRetry={continueWithSso} />
       <Button
         label="Send me a code"
         isLarge
         loading={requestCode.isRunning}
         onPress={submitEmail}
       />
+      <SsoButton loading={openSso.isRunning} onPress={continueWithSso} />
       {isServerSheetOpen && (
-        <ServerSheet onChanged={requestCode.reset} onClose={() => setIsServerSheetOpen(false)} />
+        <ServerSheet onChanged={clearErrors} onClose={() => setIsServerSheetOpen(false)} />
       )}
     </SignInLayout>
   );

@@ -1,0 +1,1 @@
+export { SsoScreen as default } from '../src/screens/signIn/sso/SsoScreen.js';
