@@ -176,6 +176,22 @@ test('a late event does not replace a newer revision', async () => {
   expect(bodiesAfterEvents).toEqual(['Gate 6', 'Gate 6']);
 });
 
+test('events that arrive while the database is busy are stored in one commit', async () => {
+  const { device, postAsOwner } = await createScenario();
+  const { database, socket } = device.runtime.getSession();
+  const commits = [];
+  database.subscribe((changes) => commits.push(changes.map(({ topic }) => topic)));
+  let eventCount = 0;
+  socket.on('message:new', () => (eventCount += 1));
+  const longRead = database.read(() => waitUntil(() => eventCount === 3));
+
+  for (const body of ['One', 'Two', 'Three']) await postAsOwner({ body });
+  await longRead;
+
+  expect(await device.getBodies()).toEqual(['One', 'Two', 'Three']);
+  expect(commits.filter((topics) => topics.includes('messages'))).toHaveLength(1);
+});
+
 describe('the two queues', () => {
   test('a message does not wait for a push of the table queue', async () => {
     const { device, row, getServerBodies } = await createScenario();

@@ -1,6 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
-import { useSession } from '../runtime/RuntimeContext.js';
 import { useLiveQuery } from '../runtime/useLiveQuery.js';
 import { getMessageView } from './messageQueries.js';
 import { getChatReadState } from './readStateQueries.js';
@@ -29,16 +28,11 @@ export function useChatReadState(workspaceId) {
 
 /** `data` is `{ messages, hasMore }`, newest first, and keeps its value while `search` changes. */
 export function useMessageSearch({ workspaceId, search, limit = 50 }) {
-  const session = useSession();
   return useLiveQuery({
     key: ['messageSearch', workspaceId, search, limit],
     topics: ['messages', 'structure'],
     workspaceId,
-    // Typing queues reads faster than they run; one that nobody awaits is skipped.
-    queryFn: ({ signal }) =>
-      session.database.read((reader) =>
-        signal.aborted ? null : searchMessages(reader, { workspaceId, search, limit }),
-      ),
+    read: (reader) => searchMessages(reader, { workspaceId, search, limit }),
     placeholderData: keepPreviousData,
   });
 }

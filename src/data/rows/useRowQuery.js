@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { useSession } from '../runtime/RuntimeContext.js';
 import { useLiveQuery } from '../runtime/useLiveQuery.js';
 import { getContextKey, useQueryContext } from './useQueryContext.js';
 
@@ -13,7 +12,6 @@ import { getContextKey, useQueryContext } from './useQueryContext.js';
  * @param {(reader: object, query: import('./rowQueries.js').RowQuery) => Promise} options.read
  */
 export function useRowQuery(query, { scope, range, read, enabled = true, ...options }) {
-  const session = useSession();
   const context = useQueryContext();
   const contextKey = useMemo(() => getContextKey(context), [context]);
   const scopeKey = JSON.stringify([query.tableId, query.group, ...scope]);
@@ -23,11 +21,7 @@ export function useRowQuery(query, { scope, range, read, enabled = true, ...opti
     topics: ['rows', 'structure'],
     workspaceId: query.workspaceId,
     enabled: enabled && Boolean(query.tableId),
-    // Typing and scrolling queue reads faster than they run; one that nobody awaits is skipped.
-    queryFn: ({ signal }) =>
-      session.database.read((reader) =>
-        signal.aborted ? null : read(reader, { ...query, context }),
-      ),
+    read: (reader) => read(reader, { ...query, context }),
     placeholderData: (previousData, previousQuery) =>
       previousQuery?.queryKey.includes(scopeKey) ? previousData : undefined,
     ...options,

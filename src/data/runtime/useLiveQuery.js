@@ -18,7 +18,9 @@ export function getLiveQueryOptions(session, liveQuery) {
   const { key, topics, workspaceId, read, enabled = true, ...options } = liveQuery;
   return {
     queryKey: [session?.storageId, ...key],
-    queryFn: () => session.database.read(read),
+    // Typing and commits queue reads faster than they run; one that nobody awaits is skipped.
+    queryFn: ({ signal }) =>
+      session.database.read((reader) => (signal.aborted ? null : read(reader))),
     meta: { topics, workspaceId },
     enabled: enabled && session !== null,
     ...options,

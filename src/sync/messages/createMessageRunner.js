@@ -10,7 +10,7 @@ import { syncRequested } from '../../store/syncSlice.js';
 import { createStepRunner } from '../createStepRunner.js';
 import { pushBatch, storeResults } from '../push.js';
 import { readMessageQueue } from './readMessageQueue.js';
-import { acceptsEvents, storeMessageEvent } from './storeChatRecords.js';
+import { acceptsEvents, storeChatEvents } from './storeChatRecords.js';
 
 const queue = queues.messages;
 const isMessageCreation = ({ items }) => items[0].type === 'message.create';
@@ -29,7 +29,7 @@ export function createMessageRunner(session, timing) {
     await database.write(async (transaction) => {
       if (result.status === 'ok') {
         await deleteEntries(transaction, [entry]);
-        await storeMessageEvent(transaction, { ...result.message, workspaceId });
+        await storeChatEvents(transaction, [{ name: 'message:new', payload: result.message }]);
         transaction.reportChange(queueTopics[queue].changed, workspaceId);
         return;
       }

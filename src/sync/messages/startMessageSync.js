@@ -1,25 +1,17 @@
-import { messageSendRequested, syncRequested } from '../../store/syncSlice.js';
+import { messageSendRequested } from '../../store/syncSlice.js';
 import { runMessageLoop } from '../syncSaga.js';
 import { createMessageRunner } from './createMessageRunner.js';
-import { chatEventHandlers } from './storeChatRecords.js';
+import { receiveChatEvents } from './receiveChatEvents.js';
 
 // A change to the table queue may release a message that waited for its workspace or row.
 const wakingTopics = ['messageEnqueued', 'outbox'];
 
 /** Sends the message queue and stores the records that socket events carry. */
 export function startMessageSync({ session, runSaga, timing }) {
-  const { socket, database, dispatch } = session;
+  const { database, dispatch } = session;
   const runner = createMessageRunner(session, timing);
   const task = runSaga(runMessageLoop, { runner, timing });
-
-  for (const [event, storeEvent] of Object.entries(chatEventHandlers)) {
-    socket.on(event, (payload) =>
-      database
-        .write((transaction) => storeEvent(transaction, payload))
-        // The pull brings the same record, and shows the user a storage fault that lasts.
-        .catch(() => dispatch(syncRequested({ workspaceId: payload.workspaceId }))),
-    );
-  }
+  receiveChatEvents(session);
 
   const unsubscribe = database.subscribe((changes) => {
     if (changes.some(({ topic }) => wakingTopics.includes(topic))) dispatch(messageSendRequested());

@@ -1,9 +1,10 @@
+import { groupBy } from '../../database/collections.js';
 import { createReadMarkerRecord } from '../../database/readMarkers.js';
 import { refreshProjections } from '../../database/refreshProjections.js';
 import { storeServerRecords } from '../../database/serverRecords.js';
 
 /**
- * Stores the chat records of a pull page or of a socket event, without projecting them.
+ * Stores the chat records of a pull page or of socket events, without projecting them.
  *
  * @returns {Promise<{ recordType: string, recordId: string }[]>} The records to project again.
  */
@@ -34,29 +35,40 @@ export async function acceptsEvents(reader, workspaceId) {
   return state !== null;
 }
 
-async function storeEventRecords(transaction, workspaceId, source) {
-  if (!(await acceptsEvents(transaction, workspaceId))) return;
-  const targets = await storeChatRecords(transaction, workspaceId, source);
-  await refreshProjections(transaction, workspaceId, targets);
-}
+const readMessagePayload = ({ workspaceId, attachments, ...message }) => ({
+  attachments,
+  messages: [message],
+});
+const readNotificationPayload = (notification) => ({ notifications: [notification] });
 
-export function storeMessageEvent(transaction, { workspaceId, attachments, ...message }) {
-  return storeEventRecords(transaction, workspaceId, { attachments, messages: [message] });
-}
-
-function storeNotificationEvent(transaction, notification) {
-  const source = { notifications: [notification] };
-  return storeEventRecords(transaction, notification.workspaceId, source);
-}
-
-/** For each socket event that carries a record, the function `(transaction, payload)` to store it. */
-export const chatEventHandlers = {
-  'message:new': storeMessageEvent,
-  'message:changed': storeMessageEvent,
-  'notification:new': storeNotificationEvent,
-  'notification:changed': storeNotificationEvent,
-  'attachment:changed': (transaction, { workspaceId, ...attachment }) =>
-    storeEventRecords(transaction, workspaceId, { attachments: [attachment] }),
-  'readMarker:changed': (transaction, { workspaceId, ...marker }) =>
-    storeEventRecords(transaction, workspaceId, { readMarkers: [marker] }),
+// Each returns an event's records in the shape of a pull page.
+const payloadReaders = {
+  'message:new': readMessagePayload,
+  'message:changed': readMessagePayload,
+  'notification:new': readNotificationPayload,
+  'notification:changed': readNotificationPayload,
+  'attachment:changed': ({ workspaceId, ...attachment }) => ({ attachments: [attachment] }),
+  'readMarker:changed': ({ workspaceId, ...marker }) => ({ readMarkers: [marker] }),
 };
+
+export const chatEventNames = Object.keys(payloadReaders);
+
+/**
+ * Stores and projects the records of socket events.
+ *
+ * @param {{ name: string, payload: object }[]} events
+ */
+export async function storeChatEvents(transaction, events) {
+  for (const [workspaceId, group] of groupBy(events, ({ payload }) => payload.workspaceId)) {
+    if (!(await acceptsEvents(transaction, workspaceId))) continue;
+    const pages = group.map(({ name, payload }) => payloadReaders[name](payload));
+    const listRecords = (property) => pages.flatMap((page) => page[property] ?? []);
+    const targets = await storeChatRecords(transaction, workspaceId, {
+      attachments: listRecords('attachments'),
+      messages: listRecords('messages'),
+      readMarkers: listRecords('readMarkers'),
+      notifications: listRecords('notifications'),
+    });
+    await refreshProjections(transaction, workspaceId, targets);
+  }
+}
