@@ -86,7 +86,7 @@ export function SignOutCard({ email }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm },
   button: { marginTop: spacing.xs },
   narrowButton: { alignSelf: 'flex-start' },
 }));
