@@ -3,6 +3,7 @@
 ALTER TABLE organizations ADD COLUMN allows_guest_invitations boolean NOT NULL DEFAULT true;
 
 ALTER TABLE users ADD COLUMN last_seen_at timestamptz;
+CREATE INDEX users_name_index ON users (organization_id, lower(coalesce(display_name, email)), id);
 
 -- When a revoked session's device first got the answer that makes it erase its data.
 ALTER TABLE sessions ADD COLUMN erased_at timestamptz;
