@@ -888,9 +888,35 @@ paths:
               schema: { type: string }
         default: { $ref: '#/components/responses/Error' }
 
+  /v1/workspaces:
+    get:
+      operationId: listKeyWorkspaces
+      summary: Lists the workspaces that the key can use, by name.
+      security: [{ apiKey: [] }]
+      responses:
+        '200':
+          description: The workspaces.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [workspaces]
+                properties:
+                  workspaces:
+                    type: array
+                    items:
+                      type: object
+                      required: [id, name, kind]
+                      properties:
+                        id: { $ref: '#/components/schemas/Id' }
+                        name: { type: string }
+                        kind: { $ref: '#/components/schemas/WorkspaceKind' }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer }
+    apiKey: { type: http, scheme: bearer, description: A key from the admin console. }
 
   parameters:
     Search:

@@ -178,6 +178,7 @@ const cases = {
   },
   listAuditEntries: { expected: forAdmins(200) },
   exportAuditEntries: { expected: forAdmins(200) },
+  listKeyWorkspaces: { expected: forEveryone(401) },
 };
 
 function createAdmin() {

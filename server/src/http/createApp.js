@@ -13,6 +13,8 @@ import { createDownloadRoutes, createUploadHandler } from '../attachments/routes
 import { createAuditRoutes } from '../audit/routes.js';
 import { createSessionGuard } from '../auth/sessionGuard.js';
 import { createSessionRoutes, createSignInRoutes } from '../auth/routes.js';
+import { createApiKeyGuard } from '../integration/apiKeyGuard.js';
+import { createIntegrationRoutes } from '../integration/routes.js';
 import { createJoinRoutes, createMemberRoutes } from '../members/routes.js';
 import { createNotificationRoutes } from '../notifications/routes.js';
 import { createSsoAdminRoutes, createSsoSignInRoutes } from '../sso/routes.js';
@@ -53,6 +55,7 @@ export function createApp(context, { validateResponses }) {
   // A large body is read only after authentication. The limit applies after decompression.
   app.use('/sync/push', requireSession, express.json({ limit: limits.pushBytes }));
   app.use('/admin', requireSession, requireAdmin);
+  app.use('/v1', createApiKeyGuard(context), express.json({ limit: limits.pushBytes }));
   app.use(express.json());
   app.use(
     OpenApiValidator.middleware({ apiSpec: apiSpecPath, validateResponses, fileUploader: false }),
@@ -62,6 +65,7 @@ export function createApp(context, { validateResponses }) {
   app.use(createSignInRoutes(context));
   app.use(createSsoSignInRoutes(context));
   app.use(createJoinRoutes(context));
+  app.use(createIntegrationRoutes(context));
 
   app.use(requireSession);
   app.use(createSessionRoutes(context));

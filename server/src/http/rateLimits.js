@@ -14,6 +14,7 @@ export const defaultRateLimits = {
   ssoChecksPerOrganization: { points: 60, duration: 15 * MINUTE },
   invitationsPerUser: { points: 500, duration: HOUR },
   messagesPerUser: { points: 300, duration: MINUTE },
+  requestsPerApiKey: { points: 1200, duration: MINUTE },
 };
 
 function describeDelay(seconds) {
