@@ -48,7 +48,7 @@ export function useMessageScroll({
   }
 
   function settle() {
-    if (!isLoaded) return;
+    if (!isLoaded || !listRef.current) return;
     const lastSeenIndex = findLastSeenIndex(listRef.current);
     const isAtEnd = lastSeenIndex === items.length - 1 && !hasNewer;
     if (isAtEnd || !isFollowingRef.current) setFollowing(isAtEnd);
