@@ -184,9 +184,10 @@ test('discarding a refused upload deletes its file', async () => {
 
 test('cancelling an upload lets the next one go', async () => {
   const { device } = await createScenario();
-  device.interceptOnce('/attachments', neverAnswer);
+  const stalledRequest = jest.fn(neverAnswer);
+  device.interceptOnce('/attachments', stalledRequest);
   const [first, second] = [await device.attachFile(), await device.attachFile()];
-  await waitUntil(() => device.runtime.getSession().files.transfers.getProgress(first.id) !== null);
+  await waitUntil(() => stalledRequest.mock.calls.length > 0);
 
   await device.run(cancelTransfer, { attachmentId: first.id });
 
