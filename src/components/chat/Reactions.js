@@ -13,7 +13,7 @@ export function listReactions(reactions) {
 }
 
 /** One pill per emoji. Pressing a pill adds or removes the user's own reaction. */
-export function Reactions({ reactions, people, onToggle, style }) {
+export function Reactions({ reactions, people, isOnCard, onToggle, style }) {
   const styles = useStyles();
   const entries = listReactions(reactions);
   if (entries.length === 0) return null;
@@ -26,7 +26,11 @@ export function Reactions({ reactions, people, onToggle, style }) {
           accessibilityLabel={`${emoji} from ${userIds.map(people.getName).join(', ')}`}
           hitSlop={pillHitSlop}
           onPress={() => onToggle(emoji)}
-          style={[styles.pill, userIds.includes(people.currentUserId) && styles.ownPill]}
+          style={[
+            styles.pill,
+            isOnCard && styles.pillOnCard,
+            userIds.includes(people.currentUserId) && styles.ownPill,
+          ]}
         >
           <AppText variant="secondary">{emoji}</AppText>
           <AppText variant="metadataStrong" color="accentText" isTabular>
@@ -57,5 +61,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.raised,
   },
+  pillOnCard: { borderColor: colors.inset, backgroundColor: colors.inset },
   ownPill: { borderColor: colors.selectedBorder, backgroundColor: colors.selected },
 }));

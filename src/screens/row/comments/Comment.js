@@ -59,6 +59,7 @@ function Content({ comment, people, commands, onLongPress }) {
       <Reactions
         reactions={reactions}
         people={people}
+        isOnCard
         onToggle={(emoji) => commands.react(comment, emoji)}
       />
     </>
