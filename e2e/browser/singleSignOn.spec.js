@@ -1,5 +1,6 @@
 import { people } from '../../server/dev/seed/people.js';
 import { signInLabels } from '../support/signInLabels.js';
+import { openAdminConsole } from './support/adminConsole.js';
 import { expect, test } from './support/fixtures.js';
 
 test.use({ serverOptions: { seed: true } });
@@ -37,8 +38,7 @@ test('a sign-in can be finished in the browser', async ({ openDevice }) => {
 
 test('once an admin requires SSO, asking for a code leads to it', async ({ openDevice }) => {
   const admin = await openDevice();
-  await admin.signIn(people.sofia);
-  await admin.page.goto('/admin?section=sso');
+  await openAdminConsole(admin, people.sofia, 'Single sign-on');
   await admin.page.getByRole('button', { name: 'Test connection' }).click();
   await expect(admin.page.getByText('The connection works')).toBeVisible();
   await admin.page.getByRole('switch', { name: 'Require SSO' }).click();

@@ -3,6 +3,8 @@ import axios from 'axios';
 
 import { completeLogin } from '../../server/dev/identityProvider/completeLogin.js';
 import { people } from '../../server/dev/seed/people.js';
+import { createApiUser } from '../support/createApiUser.js';
+import { expireSessions } from '../support/expireSessions.js';
 import { signInLabels } from '../support/signInLabels.js';
 import { startServer } from '../support/startServer.js';
 import { nativeDevice } from './support/nativeDevice.js';
@@ -46,10 +48,10 @@ async function finishInWebView(decision) {
   await emitWebViewEvent('onShouldStartLoadWithRequest', { url, lockIdentifier: 1 });
 }
 
-async function finishInBrowser(app) {
+async function finishInBrowser(app, decision) {
   await app.user.press(await findButton('Open in browser'));
   await screen.findByText('Finish in your browser');
-  return getAppUrl(nativeDevice.openedUrls[0]);
+  return getAppUrl(nativeDevice.openedUrls[0], decision);
 }
 
 test('signing in at the provider in the WebView shows the workspaces', async () => {
@@ -116,6 +118,30 @@ test('the link finishes the sign-in after the app was killed', async () => {
   await app.restart({ launchUrl: await finishInBrowser(app) });
 
   expect(await screen.findByText('Site visits')).toBeOnTheScreen();
+});
+
+test('going back after a refusal in the browser returns to the address', async () => {
+  const app = await startSso();
+  app.openUrl(await finishInBrowser(app, 'deny'));
+  await screen.findByText(/^Your account is not assigned to Fieldstone/);
+
+  await app.user.press(await findButton('Back to sign-in'));
+
+  expect(await screen.findByLabelText(signInLabels.email)).toHaveDisplayValue(email);
+});
+
+test('single sign-on renews an expired session', async () => {
+  const app = await startSso();
+  await finishInWebView();
+  await screen.findByText('Site visits');
+  await expireSessions(server, await createApiUser(server, { email }));
+  await app.restart();
+
+  await app.user.press(await findButton('Sign in again'));
+  await app.user.press(await findButton(signInLabels.sso));
+  await finishInWebView();
+
+  expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });
 
 test('a link for a sign-in that this device did not start is refused', async () => {
