@@ -5,6 +5,8 @@ import { AppText, Badge, Icon, SlidingIndicator, Touchable, useItemLayouts } fro
 import { bottomBarMaximumFontScale, useBottomBarMetrics } from './screenInsets.js';
 
 const maximumItemWidth = 124;
+// With more items, equal shares of a phone's width are narrower than the longest labels.
+const maximumEqualItemCount = 4;
 
 /** The floating bar of compact widths, for `items: [{key, label, icon, activeIcon, badgeCount?}]`. */
 export function BottomBar({ items, activeKey, onSelect }) {
@@ -33,7 +35,10 @@ export function BottomBar({ items, activeKey, onSelect }) {
                 aria-selected={isActive}
                 onPress={() => onSelect(item.key)}
                 onLayout={(event) => recordLayout(item.key, event)}
-                style={styles.item}
+                style={[
+                  styles.item,
+                  items.length > maximumEqualItemCount ? styles.fittedItem : styles.equalItem,
+                ]}
               >
                 <View>
                   <Icon name={isActive ? item.activeIcon : item.icon} size="lg" color={color} />
@@ -77,6 +82,13 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
   },
   items: { flex: 1, flexDirection: 'row' },
   pill: { top: 0, bottom: 0, borderRadius: radii.round, backgroundColor: colors.selected },
-  item: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  item: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  equalItem: { flex: 1 },
+  fittedItem: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
+  },
   badge: { position: 'absolute', top: -spacing.xs, left: spacing.lg },
 }));

@@ -9,6 +9,7 @@ import {
   Touchable,
   UnderlineTabs,
 } from '../../components/ui/index.js';
+import { useSsoSettings } from '../../data/sso/ssoSettingsHooks.js';
 import { createStyles, useLayout } from '../../theme/index.js';
 import { SectionScroll } from './parts/SectionScroll.js';
 import { StaleBanner } from './parts/StaleBanner.js';
@@ -20,10 +21,11 @@ function SectionRows({ overviewQuery, selectedKey, onOpen }) {
   const styles = useStyles();
   const timeContext = useTimeContext();
   const { data: overview, error, isOffline } = overviewQuery;
+  const { data: ssoSettings } = useSsoSettings();
   const isLoading = !overview && !error && !isOffline;
 
   return sections.map(({ key, title, icon, color, describe }) => {
-    const subtitle = overview && describe({ overview, timeContext });
+    const subtitle = overview && describe({ overview, ssoSettings, timeContext });
     const isSelected = key === selectedKey;
     return (
       <Touchable

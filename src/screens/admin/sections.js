@@ -7,10 +7,11 @@ import { DevicesSection } from './devices/DevicesSection.js';
 import { KeysSection } from './keys/KeysSection.js';
 import { listAttentionItems } from './overview/listAttentionItems.js';
 import { OverviewSection } from './overview/OverviewSection.js';
+import { SsoSection } from './sso/SsoSection.js';
 import { UsersSection } from './users/UsersSection.js';
 import { WorkspacesSection } from './workspaces/WorkspacesSection.js';
 
-const [blue, teal, orange, rose, , slate] = accentColors;
+const [blue, teal, orange, rose, violet, slate] = accentColors;
 
 function describeAttention({ overview }) {
   const count = listAttentionItems(overview).length;
@@ -18,9 +19,15 @@ function describeAttention({ overview }) {
   return `${formatCount(count, 'thing needs', 'things need')} attention`;
 }
 
+function describeSingleSignOn({ ssoSettings }) {
+  if (!ssoSettings) return null;
+  if (!ssoSettings.provider) return 'Off';
+  return `${ssoSettings.isRequired ? 'Required' : 'On'} for ${ssoSettings.domain}`;
+}
+
 /**
- * The console's sections, in order. `describe({overview, timeContext})` returns the live subtitle.
- * `Content` receives `overviewQuery`, the `link` that opened it, and `onOpen(link)`.
+ * The console's sections, in order. `describe({overview, ssoSettings, timeContext})` returns the
+ * live subtitle. `Content` receives `overviewQuery`, the `link` that opened it, and `onOpen(link)`.
  */
 export const sections = [
   {
@@ -47,6 +54,14 @@ export const sections = [
     color: rose,
     describe: ({ overview }) => `${overview.devices.signedInCount.toLocaleString()} signed in`,
     Content: DevicesSection,
+  },
+  {
+    key: 'sso',
+    title: 'Single sign-on',
+    icon: 'login-variant',
+    color: violet,
+    describe: describeSingleSignOn,
+    Content: SsoSection,
   },
   {
     key: 'keys',

@@ -12,7 +12,6 @@ import { ColumnHeaders, TableRow } from '../parts/TableRow.js';
 import { useListControls } from '../parts/useListControls.js';
 import { UserSheet } from '../users/UserSheet.js';
 import { getDeviceIcon, getDeviceName } from './describeDevice.js';
-import { EraseDeviceButton } from './EraseDeviceButton.js';
 
 const filters = [
   {
@@ -35,19 +34,21 @@ const columns = {
   title: 'Device',
   cells: [
     { title: 'App version', width: 88 },
-    { title: 'Last sync', width: 112 },
+    { title: 'Last sync', width: 104 },
+    { title: 'Status', width: 108 },
   ],
-  action: { width: 150 },
 };
 
-function DeviceAction({ device }) {
-  if (!device.isCurrent) return <EraseDeviceButton device={device} variant="dangerText" />;
-  return <Pill label="This device" tone="info" />;
+function getStatus({ isCurrent, isStale }) {
+  if (isCurrent) return { label: 'This device', tone: 'info' };
+  if (isStale) return { label: 'Not syncing', icon: 'alert-outline', tone: 'warning' };
+  return { label: 'Syncing', tone: 'success' };
 }
 
 function DeviceRow({ device, timeContext, onPress }) {
   const { isCompact } = useLayout();
   const lastSync = formatElapsedTime(device.lastSyncAt, timeContext);
+  const status = getStatus(device);
   const version = device.appVersion && `Version ${device.appVersion}`;
   return (
     <TableRow
@@ -61,13 +62,9 @@ function DeviceRow({ device, timeContext, onPress }) {
       }
       title={getDeviceName(device)}
       subtitle={getMemberName(device.user)}
-      cells={[
-        device.appVersion ?? '–',
-        device.isStale ? <Pill label={lastSync} icon="alert-outline" tone="warning" /> : lastSync,
-      ]}
+      cells={[device.appVersion ?? '–', lastSync, <Pill key="status" {...status} />]}
       summary={[version, `Last sync: ${lastSync}`].filter(Boolean).join(' · ')}
-      badge={device.isStale && <Pill label="Not syncing" icon="alert-outline" tone="warning" />}
-      action={!isCompact && <DeviceAction key={device.id} device={device} />}
+      flag={isCompact && (device.isStale || device.isCurrent) ? status : null}
       onPress={onPress}
     />
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Banner, Button, Sheet, useConfirm } from '../../../components/ui/index.js';
+import { Banner, Button, useConfirm } from '../../../components/ui/index.js';
 import { CopyField } from '../parts/CopyField.js';
+import { DetailSheet } from '../parts/Details.js';
 import { describeAccess, describeScope } from './describeKey.js';
 
 const leaveQuestion = {
@@ -21,7 +22,7 @@ export function CreatedKeySheet({ apiKey, onDismiss }) {
   }
 
   return (
-    <Sheet
+    <DetailSheet
       title="Copy your new key"
       subtitle={`${apiKey.label} · ${describeAccess(apiKey)} · ${describeScope(apiKey)}`}
       size="large"
@@ -40,6 +41,6 @@ export function CreatedKeySheet({ apiKey, onDismiss }) {
         hint="Your integration sends it as the bearer token of each request."
         onCopy={() => setIsCopied(true)}
       />
-    </Sheet>
+    </DetailSheet>
   );
 }

@@ -1,8 +1,8 @@
 import { formatDayAndTime } from '../../../components/format/formatRecentTime.js';
 import { useTimeContext } from '../../../components/format/useTimeContext.js';
-import { AppText, Sheet } from '../../../components/ui/index.js';
+import { AppText } from '../../../components/ui/index.js';
 import { getMemberName } from '../../../data/members/memberQueries.js';
-import { DetailGroup, DetailValue } from '../parts/Details.js';
+import { DetailGroup, DetailSheet, DetailValue } from '../parts/Details.js';
 import { describeAccess, formatLastUse } from './describeKey.js';
 import { RevokeKeyButton } from './RevokeKeyButton.js';
 
@@ -11,7 +11,7 @@ export function KeySheet({ apiKey, onDismiss }) {
   const timeContext = useTimeContext();
   const { label, prefix, workspaces, createdBy, createdAt, revokedAt } = apiKey;
   return (
-    <Sheet
+    <DetailSheet
       title={label}
       subtitle={`Starts with ${prefix}`}
       size="small"
@@ -43,6 +43,6 @@ export function KeySheet({ apiKey, onDismiss }) {
           </AppText>
         ))}
       </DetailGroup>
-    </Sheet>
+    </DetailSheet>
   );
 }

@@ -30,11 +30,13 @@ const columns = {
   title: 'Key',
   cells: [
     { title: 'Access', width: 88 },
-    { title: 'Workspaces', width: 116 },
+    { title: 'Workspaces', width: 128 },
     { title: 'Last used', width: 84 },
   ],
-  action: { width: 76 },
+  action: { width: 76, isEndAligned: true },
 };
+
+const revokedFlag = { label: 'Revoked', tone: 'error' };
 
 function KeyRow({ apiKey, timeContext, onPress }) {
   const { isCompact } = useLayout();
@@ -42,9 +44,10 @@ function KeyRow({ apiKey, timeContext, onPress }) {
   const scope = describeScope(apiKey);
   const lastUse = formatLastUse(apiKey, timeContext);
   const isRevoked = Boolean(apiKey.revokedAt);
-  const revokedPill = isRevoked && <Pill label="Revoked" tone="error" />;
   const accessTone = isRevoked || apiKey.isReadOnly ? 'neutral' : 'info';
-  const action = revokedPill || (
+  const action = isRevoked ? (
+    <Pill {...revokedFlag} />
+  ) : (
     <RevokeKeyButton key={apiKey.id} apiKey={apiKey} variant="dangerText" />
   );
 
@@ -62,7 +65,7 @@ function KeyRow({ apiKey, timeContext, onPress }) {
       subtitle={`${apiKey.prefix}…`}
       cells={[<Pill key="access" label={access} tone={accessTone} />, scope, lastUse]}
       summary={`${access} · ${scope}\nLast used: ${lastUse}`}
-      badge={revokedPill}
+      flag={isCompact && isRevoked ? revokedFlag : null}
       action={!isCompact && action}
       onPress={onPress}
     />

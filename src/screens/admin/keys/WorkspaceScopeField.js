@@ -9,8 +9,8 @@ import { useSearch } from '../parts/useSearch.js';
 import { describeOwners } from '../workspaces/describeWorkspace.js';
 
 const scopeOptions = [
-  { value: 'chosen', label: 'Chosen' },
-  { value: 'all', label: 'All' },
+  { value: 'chosen', label: 'Chosen ones' },
+  { value: 'all', label: 'All workspaces' },
 ];
 
 function getRowProps(workspace) {

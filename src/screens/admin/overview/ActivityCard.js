@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTimeContext } from '../../../components/format/useTimeContext.js';
-import { AppText, Button, Card, Sheet } from '../../../components/ui/index.js';
+import { AppText, Button, Card } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
-import { DetailGroup, DetailValue } from '../parts/Details.js';
+import { DetailGroup, DetailSheet, DetailValue } from '../parts/Details.js';
 import { ActivityChart } from './ActivityChart.js';
 import { describeActivity, describeCounts, formatActivityDate } from './activitySummary.js';
 
@@ -25,7 +25,7 @@ export function ActivityCard({ days }) {
         <Button label="By day" variant="tonal" onPress={() => setIsListOpen(true)} />
       </View>
       <ActivityChart days={days} timeContext={timeContext} />
-      <Sheet
+      <DetailSheet
         visible={isListOpen}
         title="Activity by day"
         subtitle="Days are counted in UTC."
@@ -41,7 +41,7 @@ export function ActivityCard({ days }) {
             />
           ))}
         </DetailGroup>
-      </Sheet>
+      </DetailSheet>
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/ui/index.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
 import { describeActivity, formatActivityDate, getAxisMaximum } from './activitySummary.js';
 
-const [blue, , orange] = accentColors;
+const [blue, teal] = accentColors;
 const plotHeight = 132;
 const barWidthRatio = 0.62;
 const barRadius = 2.5;
@@ -15,7 +15,7 @@ const gridRatios = [1, 0.5, 0];
 
 function useSeriesColors() {
   const { getAccent } = useTheme();
-  return { changes: getAccent(blue).text, messages: getAccent(orange).text };
+  return { changes: getAccent(blue).text, messages: getAccent(teal).text };
 }
 
 function Plot({ days, width, maximum }) {

@@ -1,11 +1,11 @@
 import { Card, IconTile, ListRow } from '../../../components/ui/index.js';
-import { GuestPolicyCard } from '../parts/GuestPolicyCard.js';
 import { QueryState } from '../parts/QueryState.js';
 import { SectionScroll } from '../parts/SectionScroll.js';
 import { StaleBanner } from '../parts/StaleBanner.js';
 import { StatCards } from '../parts/StatCards.js';
 import { ActivityCard } from './ActivityCard.js';
 import { getStats } from './getStats.js';
+import { GuestPolicyCard } from './GuestPolicyCard.js';
 import { listAttentionItems } from './listAttentionItems.js';
 
 const sectionsByStat = {

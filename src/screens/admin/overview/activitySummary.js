@@ -7,8 +7,10 @@ const minimumAxisMaximum = 10;
 
 const getTotal = ({ changeCount, messageCount }) => changeCount + messageCount;
 
-export function formatActivityDate({ date }, timeContext) {
-  return formatShortDate(parseISO(date), timeContext);
+/** Omits the year, which a 30-day period does not need. */
+export function formatActivityDate({ date }, { languageTag }) {
+  const day = parseISO(date);
+  return formatShortDate(day, { languageTag, now: day });
 }
 
 /** Returns the round number at the top of the chart's axis. */
@@ -18,7 +20,7 @@ export function getAxisMaximum(days) {
   return magnitude * axisSteps.find((step) => step * magnitude >= peak);
 }
 
-export function sumActivity(days) {
+function sumActivity(days) {
   return {
     changeCount: days.reduce((sum, day) => sum + day.changeCount, 0),
     messageCount: days.reduce((sum, day) => sum + day.messageCount, 0),

@@ -1,7 +1,13 @@
 import { Children } from 'react';
 import { View } from 'react-native';
-import { AppText, Divider } from '../../../components/ui/index.js';
+import { AppText, Divider, Sheet } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
+
+/** A Sheet whose content starts clear of its subtitle. */
+export function DetailSheet(props) {
+  const styles = useStyles();
+  return <Sheet {...props} contentStyle={styles.sheetContent} />;
+}
 
 /** A tinted group of rows with dividers, for a sheet. It shows `emptyText` when it has no rows. */
 export function DetailGroup({ title, emptyText, children }) {
@@ -67,6 +73,7 @@ export function DetailItem({ leading, title, subtitle, trailing, children }) {
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  sheetContent: { paddingTop: spacing.md },
   section: { gap: spacing.xs },
   group: { paddingHorizontal: spacing.md, borderRadius: radii.row, backgroundColor: colors.muted },
   row: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.sm },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { EmptyState, Icon, ListRow, SearchField, Sheet } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
 import { LoadMoreFooter } from './LoadMoreFooter.js';
-import { getPagedListProps } from './pagedListProps.js';
+import { getPagedListProps } from './getPagedListProps.js';
 import { QueryPlaceholder } from './QueryState.js';
 
 const listHeight = 380;
@@ -49,7 +49,7 @@ export function PickerSheet({
   }
 
   return (
-    <Sheet {...sheetProps} size="small" scroll={false} contentStyle={styles.content}>
+    <Sheet {...sheetProps} scroll={false} contentStyle={styles.content}>
       <SearchField {...searchProps} placeholder={`Search ${noun}`} />
       <View style={styles.list}>
         <FlashList
@@ -72,6 +72,6 @@ export function PickerSheet({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { gap: spacing.sm, paddingBottom: spacing.sm },
+  content: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   list: { height: listHeight, flexShrink: 1, marginHorizontal: -spacing.md },
 }));

@@ -5,7 +5,7 @@ import { useBottomInset } from '../../../components/shell/screenInsets.js';
 import { EmptyState } from '../../../components/ui/index.js';
 import { createStyles, useLayout } from '../../../theme/index.js';
 import { LoadMoreFooter } from './LoadMoreFooter.js';
-import { getPagedListProps } from './pagedListProps.js';
+import { getPagedListProps } from './getPagedListProps.js';
 import { QueryPlaceholder } from './QueryState.js';
 import { StaleBanner } from './StaleBanner.js';
 import { usePullToRefresh } from './usePullToRefresh.js';

@@ -1,19 +1,19 @@
 import { View } from 'react-native';
-import { AppText, Icon, Touchable } from '../../../components/ui/index.js';
+import { AppText, Icon, Pill, Touchable } from '../../../components/ui/index.js';
 import { createStyles, useLayout } from '../../../theme/index.js';
 
 /**
  * @typedef {object} Columns
  * @property {string} title The heading of the first column, which takes the remaining width.
- * @property {{ title: string, width: number, isNumeric?: boolean }[]} cells
- * @property {{ title?: string, width: number }} [action]
+ * @property {{ title: string, width: number, isEndAligned?: boolean }[]} cells
+ * @property {{ title?: string, width: number, isEndAligned?: boolean }} [action]
  */
 
 function useCellStyle() {
   const { fontScale } = useLayout();
-  return ({ width, isNumeric }) => ({
-    width: width * fontScale,
-    alignItems: isNumeric ? 'flex-end' : 'flex-start',
+  return (column) => ({
+    width: column.width * fontScale,
+    alignItems: column.isEndAligned ? 'flex-end' : 'flex-start',
   });
 }
 
@@ -42,8 +42,8 @@ function Cell({ column, content }) {
       {typeof content === 'string' ? (
         <AppText
           variant="secondary"
-          color={column.isNumeric ? 'text' : 'textSecondary'}
-          isTabular={column.isNumeric}
+          color="textSecondary"
+          isTabular={column.isEndAligned}
           numberOfLines={2}
         >
           {content}
@@ -57,8 +57,8 @@ function Cell({ column, content }) {
 
 /**
  * One row of a table. `cells` holds a string or an element for each of `columns.cells`. Compact
- * widths show `summary` and `badge` in their place, and screen readers hear `summary`. `flag` is
- * shown under the name at every width.
+ * widths show `summary` in their place, and screen readers hear it. `flag` holds the props of a
+ * Pill under the name.
  */
 export function TableRow({
   columns,
@@ -67,7 +67,6 @@ export function TableRow({
   subtitle,
   cells,
   summary,
-  badge,
   flag,
   action,
   onPress,
@@ -80,7 +79,7 @@ export function TableRow({
     <View style={styles.row}>
       <Touchable
         feedback="highlight"
-        accessibilityLabel={[title, subtitle, summary].filter(Boolean).join(', ')}
+        accessibilityLabel={[title, subtitle, summary, flag?.label].filter(Boolean).join(', ')}
         onPress={onPress}
         style={[styles.fill, styles.content, hasActionColumn && styles.contentBeforeAction]}
       >
@@ -99,8 +98,7 @@ export function TableRow({
               {summary}
             </AppText>
           )}
-          {flag ? <View style={styles.badge}>{flag}</View> : null}
-          {isCompact && badge ? <View style={styles.badge}>{badge}</View> : null}
+          {flag ? <Pill {...flag} style={styles.flag} /> : null}
         </View>
         {isCompact
           ? !action && <Icon name="chevron-right" />
@@ -132,6 +130,6 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   },
   contentBeforeAction: { paddingRight: spacing.md },
   headers: { paddingVertical: spacing.md, backgroundColor: colors.muted },
-  badge: { alignItems: 'flex-start', marginTop: spacing.xs },
+  flag: { alignSelf: 'flex-start', marginTop: spacing.xs },
   action: { justifyContent: 'center', marginRight: spacing.lg },
 }));

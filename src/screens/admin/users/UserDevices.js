@@ -3,8 +3,8 @@ import { useTimeContext } from '../../../components/format/useTimeContext.js';
 import { IconTile, Pill } from '../../../components/ui/index.js';
 import { createStyles, useLayout } from '../../../theme/index.js';
 import { describeSoftware, getDeviceIcon, getDeviceName } from '../devices/describeDevice.js';
-import { EraseDeviceButton } from '../devices/EraseDeviceButton.js';
 import { DetailGroup, DetailItem } from '../parts/Details.js';
+import { EraseDeviceButton } from './EraseDeviceButton.js';
 
 function SignedInDevice({ device, timeContext }) {
   const styles = useStyles();

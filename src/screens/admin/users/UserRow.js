@@ -11,11 +11,11 @@ const [, , orange, , violet, slate] = accentColors;
 export const userColumns = {
   title: 'User',
   cells: [
-    { title: 'Role', width: 88 },
-    { title: 'Last seen', width: 96 },
-    { title: 'Devices', width: 56, isNumeric: true },
+    { title: 'Role', width: 96 },
+    { title: 'Last seen', width: 100 },
+    { title: 'Devices', width: 56, isEndAligned: true },
   ],
-  action: { title: 'Active', width: 50 },
+  action: { title: 'Active', width: 64, isEndAligned: true },
 };
 
 function getRole({ isAdmin, isGuest }) {

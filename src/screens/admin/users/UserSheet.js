@@ -1,9 +1,9 @@
 import { roleDetails } from '../../../components/members/roleDetails.js';
-import { Button, Pill, Sheet, SwitchRow } from '../../../components/ui/index.js';
+import { Button, Pill, SwitchRow } from '../../../components/ui/index.js';
 import { WorkspaceIcon } from '../../../components/workspaces/WorkspaceIcon.js';
 import { useAdminUser } from '../../../data/admin/adminHooks.js';
 import { getMemberName } from '../../../data/members/memberQueries.js';
-import { DetailGroup, DetailItem } from '../parts/Details.js';
+import { DetailGroup, DetailItem, DetailSheet } from '../parts/Details.js';
 import { QueryPlaceholder } from '../parts/QueryState.js';
 import { StaleBanner } from '../parts/StaleBanner.js';
 import { UserDevices } from './UserDevices.js';
@@ -65,7 +65,7 @@ export function UserSheet({ person, onOpen, onDismiss }) {
   }
 
   return (
-    <Sheet
+    <DetailSheet
       title={name}
       subtitle={person.displayName && person.email}
       size="large"
@@ -89,6 +89,6 @@ export function UserSheet({ person, onOpen, onDismiss }) {
       ) : (
         <QueryPlaceholder query={query} noun="user" />
       )}
-    </Sheet>
+    </DetailSheet>
   );
 }

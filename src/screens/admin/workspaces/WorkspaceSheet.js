@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { formatElapsedTime, formatShortDate } from '../../../components/format/formatRecentTime.js';
 import { useTimeContext } from '../../../components/format/useTimeContext.js';
-import { Avatar, Banner, Button, Pill, Sheet } from '../../../components/ui/index.js';
+import { Avatar, Banner, Button, Pill } from '../../../components/ui/index.js';
 import { transferWorkspace } from '../../../data/admin/adminCommands.js';
 import { useAdminWorkspace } from '../../../data/admin/adminHooks.js';
 import { formatFileSize } from '../../../data/attachments/formatFileSize.js';
 import { getMemberName } from '../../../data/members/memberQueries.js';
-import { DetailGroup, DetailItem, DetailValue } from '../parts/Details.js';
+import { DetailGroup, DetailItem, DetailSheet, DetailValue } from '../parts/Details.js';
 import { PersonPicker } from '../parts/PersonPicker.js';
 import { StaleBanner } from '../parts/StaleBanner.js';
 import { useConfirmedCommand } from '../parts/useConfirmedCommand.js';
@@ -73,7 +73,7 @@ export function WorkspaceSheet({ listedWorkspace, onDismiss }) {
   }
 
   return (
-    <Sheet
+    <DetailSheet
       title={workspace.name}
       subtitle="Only its members see what’s inside."
       onDismiss={onDismiss}
@@ -107,6 +107,6 @@ export function WorkspaceSheet({ listedWorkspace, onDismiss }) {
           onDismiss={() => setIsPicking(false)}
         />
       )}
-    </Sheet>
+    </DetailSheet>
   );
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { formatCount } from '../../../components/format/formatCount.js';
 import { formatElapsedTime } from '../../../components/format/formatRecentTime.js';
 import { useTimeContext } from '../../../components/format/useTimeContext.js';
-import { Pill } from '../../../components/ui/index.js';
 import { WorkspaceIcon } from '../../../components/workspaces/WorkspaceIcon.js';
 import { useAdminWorkspaces } from '../../../data/admin/adminHooks.js';
 import { formatFileSize } from '../../../data/attachments/formatFileSize.js';
@@ -45,11 +44,11 @@ const filters = [
 const columns = {
   title: 'Workspace and owner',
   cells: [
-    { title: 'Members', width: 60, isNumeric: true },
-    { title: 'Guests', width: 48, isNumeric: true },
-    { title: 'Rows', width: 66, isNumeric: true },
-    { title: 'Storage', width: 68, isNumeric: true },
-    { title: 'Last activity', width: 92, isNumeric: true },
+    { title: 'Members', width: 60, isEndAligned: true },
+    { title: 'Guests', width: 48, isEndAligned: true },
+    { title: 'Rows', width: 66, isEndAligned: true },
+    { title: 'Storage', width: 68, isEndAligned: true },
+    { title: 'Last activity', width: 92, isEndAligned: true },
   ],
 };
 
@@ -69,7 +68,7 @@ function WorkspaceRow({ workspace, timeContext, onPress }) {
       leading={<WorkspaceIcon workspace={workspace} size={38} />}
       title={workspace.name}
       subtitle={describeOwners(workspace)}
-      flag={needsOwner && <Pill label="Needs an owner" icon="alert-outline" tone="warning" />}
+      flag={needsOwner && { label: 'Needs an owner', icon: 'alert-outline', tone: 'warning' }}
       cells={[
         ...[memberCount, guestCount, rowCount].map((count) => count.toLocaleString()),
         storage,

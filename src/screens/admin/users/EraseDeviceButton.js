@@ -2,8 +2,8 @@ import { Button } from '../../../components/ui/index.js';
 import { eraseDevice } from '../../../data/admin/adminCommands.js';
 import { useIsOffline } from '../../../data/admin/useAdminQuery.js';
 import { getMemberName } from '../../../data/members/memberQueries.js';
+import { getDeviceName } from '../devices/describeDevice.js';
 import { useConfirmedCommand } from '../parts/useConfirmedCommand.js';
-import { getDeviceName } from './describeDevice.js';
 
 export function EraseDeviceButton({ device, ...props }) {
   const isOffline = useIsOffline();
