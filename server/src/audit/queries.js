@@ -1,7 +1,7 @@
 import { formatSearchQuery, listSearchWords } from './searchWords.js';
 
 /** A search first reads this many of the newest entries for each one that it has to return. */
-const SCANNED_ENTRIES_PER_RESULT = 200;
+const SCANNED_ENTRIES_PER_RESULT = 100;
 
 const ENTRY_COLUMNS = `id::text, created_at AS "at", category, action, actor_id AS "actorId",
   actor_name AS "actorName", actor_email AS "actorEmail", target_id AS "targetId", target,
