@@ -77,9 +77,11 @@ export function useAdminList(name, parameters, readPage) {
     placeholderData: isOffline ? undefined : keepPreviousData,
   });
   const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page[name]), [pages, name]);
 
   return {
-    data: useMemo(() => pages?.flatMap((page) => page[name]), [pages, name]),
+    // An empty previous result would read as the answer for the new parameters.
+    data: query.isPlaceholderData && items.length === 0 ? undefined : items,
     error: query.isFetchNextPageError ? null : query.error,
     refetch: query.refetch,
     isOffline,

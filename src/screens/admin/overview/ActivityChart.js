@@ -1,24 +1,23 @@
-import { accentColors } from '@fieldstone/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 import { AppText } from '../../../components/ui/index.js';
-import { createStyles, useTheme } from '../../../theme/index.js';
+import { createStyles, useLayout, useTheme } from '../../../theme/index.js';
 import { describeActivity, formatActivityDate, getAxisMaximum } from './activitySummary.js';
 
-const [blue, teal] = accentColors;
-const plotHeight = 132;
+const minimumPlotHeight = 132;
+const plotHeightRatio = 0.22;
 const barWidthRatio = 0.62;
 const barRadius = 2.5;
 const minimumBarHeight = 2;
 const gridRatios = [1, 0.5, 0];
 
 function useSeriesColors() {
-  const { getAccent } = useTheme();
-  return { changes: getAccent(blue).text, messages: getAccent(teal).text };
+  const { colors } = useTheme();
+  return { changes: colors.accentText, messages: colors.selectedBorder };
 }
 
-function Plot({ days, width, maximum }) {
+function Plot({ days, width, plotHeight, maximum }) {
   const { colors } = useTheme();
   const seriesColors = useSeriesColors();
   const dayWidth = width / days.length;
@@ -66,6 +65,7 @@ export function ActivityChart({ days, timeContext }) {
   const styles = useStyles();
   const seriesColors = useSeriesColors();
   const [width, setWidth] = useState(0);
+  const plotHeight = Math.max(minimumPlotHeight, Math.round(useLayout().height * plotHeightRatio));
   const maximum = getAxisMaximum(days);
   const labelledDays = [days[0], days[Math.floor(days.length / 2)], days.at(-1)];
   const labelProps = { variant: 'metadata', color: 'textSecondary', maxFontSizeMultiplier: 1.4 };
@@ -81,8 +81,13 @@ export function ActivityChart({ days, timeContext }) {
           ))}
         </View>
         <View style={styles.fill}>
-          <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-            {width > 0 && <Plot days={days} width={width} maximum={maximum} />}
+          <View
+            style={[styles.plot, { height: plotHeight }]}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          >
+            {width > 0 && (
+              <Plot days={days} width={width} plotHeight={plotHeight} maximum={maximum} />
+            )}
           </View>
           <View style={styles.dateAxis}>
             {labelledDays.map((day) => (
@@ -101,15 +106,15 @@ export function ActivityChart({ days, timeContext }) {
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createStyles(({ radii, spacing, typography }) => ({
   fill: { flex: 1, minWidth: 0 },
   chart: { flexDirection: 'row', gap: spacing.sm },
   valueAxis: {
-    height: plotHeight + spacing.lg,
+    marginBottom: typography.metadata.lineHeight,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  plot: { height: plotHeight, marginVertical: spacing.sm },
+  plot: { marginVertical: spacing.sm },
   dateAxis: { flexDirection: 'row', justifyContent: 'space-between' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginTop: spacing.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SearchField, SegmentedControl } from '../../../components/ui/index.js';
 import { createStyles, useLayout } from '../../../theme/index.js';
 
@@ -6,7 +6,13 @@ import { createStyles, useLayout } from '../../../theme/index.js';
 export function ListToolbar({ controls, placeholder, action }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
-  const filter = <SegmentedControl accessibilityLabel="Show" {...controls.filterProps} />;
+  const filter = (
+    <SegmentedControl
+      accessibilityLabel="Show"
+      {...controls.filterProps}
+      style={isCompact && styles.grow}
+    />
+  );
   return (
     <View style={styles.toolbar}>
       <View style={styles.line}>
@@ -14,7 +20,17 @@ export function ListToolbar({ controls, placeholder, action }) {
         {!isCompact && filter}
         {action}
       </View>
-      {isCompact && filter}
+      {isCompact && (
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grow}
+        >
+          {filter}
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -22,5 +38,6 @@ export function ListToolbar({ controls, placeholder, action }) {
 const useStyles = createStyles(({ spacing }) => ({
   toolbar: { gap: spacing.sm, padding: spacing.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  grow: { flexGrow: 1 },
   search: { flex: 1 },
 }));

@@ -72,7 +72,7 @@ export function UserSheet({ person, onOpen, onDismiss }) {
       onDismiss={onDismiss}
       footer={
         <Button
-          label="Show in audit log"
+          label="Show their actions"
           icon="text-box-search-outline"
           variant="secondary"
           onPress={openActivity}
