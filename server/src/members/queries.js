@@ -3,7 +3,9 @@ import { IS_NOT_DEACTIVATED, WORKSPACES_WITH_MEMBERS } from '../workspaces/queri
 // A guest is outside the workspace's organization. Without an account, the address decides.
 const SELECT_MEMBERS = `
   SELECT memberships.id, user_id AS "userId", memberships.email, display_name AS "displayName",
-    role, status,
+    role,
+    CASE WHEN status = 'active' AND NOT ${IS_NOT_DEACTIVATED} THEN 'deactivated' ELSE status END
+      AS status,
     CASE
       WHEN organizations.id IS NULL THEN false
       WHEN users.id IS NULL THEN split_part(memberships.email, '@', 2) <> verified_domain

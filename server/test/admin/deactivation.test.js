@@ -77,6 +77,17 @@ describe('a deactivated member', () => {
 });
 
 describe('a deactivated guest', () => {
+  test('reaches the other members as deactivated in their next pull', async () => {
+    const { admin, guest, workspaceId } = await createGuestFixture(server);
+    const { cursor } = await admin.pull(workspaceId);
+
+    await deactivate(admin, guest);
+
+    expect((await admin.pull(workspaceId, cursor)).members).toMatchObject([
+      { userId: guest.user.id, status: 'deactivated' },
+    ]);
+  });
+
   test("keeps the session and other organizations' workspaces", async () => {
     const { admin, guest } = await createGuestFixture(server);
     await createOwnedWorkspace(guest, 'Private');

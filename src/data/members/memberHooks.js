@@ -14,13 +14,13 @@ export function useMembers(workspaceId) {
 }
 
 /**
- * `members` holds the active members, then the invited ones, and is empty while they load.
+ * `members` holds the active members, then the invited and deactivated ones, and is empty while they load.
  * A workspace that has not reached the server has its creator, with a null membership `id`.
  */
 export function useCurrentMembers(workspace) {
   const user = useSelector((state) => state.account.user);
   const { data: allMembers = [], error, refetch } = useMembers(workspace.id);
-  const members = ['active', 'invited'].flatMap((status) =>
+  const members = ['active', 'invited', 'deactivated'].flatMap((status) =>
     allMembers.filter((member) => member.status === status),
   );
   if (user && !workspace.membershipId) {

@@ -13,7 +13,7 @@ const minimumSearchableCount = 8;
 function describeCounts(members) {
   const activeMembers = members.filter(({ status }) => status === 'active');
   const guestCount = activeMembers.filter(({ isGuest }) => isGuest).length;
-  const invitationCount = members.length - activeMembers.length;
+  const invitationCount = members.filter(({ status }) => status === 'invited').length;
   const counts = [
     [activeMembers.length - guestCount, 'member'],
     [guestCount, 'guest'],

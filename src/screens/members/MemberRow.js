@@ -41,6 +41,7 @@ function StatusPills({ member: { status, isGuest }, style }) {
   return (
     <View style={[styles.pills, style]}>
       {status === 'invited' && <Pill label="Invited" icon="email-outline" />}
+      {status === 'deactivated' && <Pill label="Deactivated" icon="account-off-outline" />}
       {isGuest && <Pill label="Guest" tone="warning" />}
       {status === 'active' && !isGuest && (
         <AppText variant="secondary" color="textSecondary">
@@ -57,6 +58,7 @@ export function MemberRow({ workspace, member, isEditable }) {
   const { isCompact, fontScale } = useLayout();
   const isRoleBelowName = isCompact && fontScale > maximumInlineFontScale;
   const name = getMemberName(member);
+  const isActive = member.status === 'active';
   const isInvited = member.status === 'invited';
   const isSelf = member.id === workspace.membershipId;
   const { label, color } = roleDetails[member.role];
@@ -73,7 +75,7 @@ export function MemberRow({ workspace, member, isEditable }) {
 
   return (
     <View role="group" accessibilityLabel={name} style={[styles.row, styles.member]}>
-      <Avatar name={name} colorKey={member.userId} isMuted={isInvited} size={40} />
+      <Avatar name={name} colorKey={member.userId} isMuted={!isActive} size={40} />
       <View style={styles.fill}>
         <AppText variant="itemTitle">{isSelf ? `${name} (you)` : name}</AppText>
         {subtitle ? (
@@ -81,7 +83,7 @@ export function MemberRow({ workspace, member, isEditable }) {
             {subtitle}
           </AppText>
         ) : null}
-        {isCompact && (isInvited || member.isGuest) && (
+        {isCompact && (!isActive || member.isGuest) && (
           <StatusPills member={member} style={styles.pillsBelowName} />
         )}
         {isRoleBelowName && role}

@@ -90,13 +90,3 @@ export async function deleteDeactivatedGuest(database, { organizationId, userId 
     [organizationId, userId],
   );
 }
-
-/** Waits for running writes. Later ones read the user's access after this transaction commits. */
-export async function lockUserWorkspaces(transaction, { organizationId, userId }) {
-  await transaction.query(
-    `SELECT FROM workspaces WHERE organization_id = $1
-       AND id IN (SELECT workspace_id FROM memberships WHERE user_id = $2 AND status = 'active')
-     ORDER BY id FOR NO KEY UPDATE`,
-    [organizationId, userId],
-  );
-}

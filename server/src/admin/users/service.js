@@ -1,6 +1,7 @@
 import { describePerson, recordAuditEntry } from '../../audit/recordAuditEntry.js';
 import { readPage } from '../../database/paging.js';
 import { ApiError } from '../../errors.js';
+import { publishMemberProfile } from '../../members/service.js';
 import { lockEmailAddress } from '../../users/queries.js';
 import { announceAccessChange } from '../../workspaces/events.js';
 import { listUserDevices, revokeUserSessions } from '../devices/queries.js';
@@ -43,7 +44,6 @@ function auditUserChange(transaction, { admin, user, action }) {
 
 async function deactivateUser({ realtime }, transaction, { admin, user }) {
   const scope = { organizationId: admin.organizationId, userId: user.id };
-  await queries.lockUserWorkspaces(transaction, scope);
   if (user.isGuest) {
     await queries.insertDeactivatedGuest(transaction, scope);
   } else {
@@ -90,6 +90,8 @@ export function updateUser(context, admin, { userId, ...changes }) {
 
     // The device then lists its workspaces, which also refreshes its copy of the user.
     announceAccessChange(context, transaction, { userIds: [userId] });
+    // This locks the user's workspaces, so a write that is under way ends before a deactivation.
+    if (isActive !== user.isActive) await publishMemberProfile(context, transaction, userId);
     if (isActive && !user.isActive) await activateUser(transaction, { admin, user });
     if (isAdmin !== user.isAdmin) await changeAdminRole(transaction, { admin, user, isAdmin });
     if (!isActive && user.isActive) await deactivateUser(context, transaction, { admin, user });
