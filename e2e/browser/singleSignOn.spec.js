@@ -1,9 +1,16 @@
 import { people } from '../../server/dev/seed/people.js';
+import { createApiUser } from '../support/createApiUser.js';
 import { signInLabels } from '../support/signInLabels.js';
 import { openAdminConsole } from './support/adminConsole.js';
 import { expect, test } from './support/fixtures.js';
 
 test.use({ serverOptions: { seed: true } });
+
+// Other tests share the server and sign in with codes.
+test.afterAll(async ({ server }) => {
+  const admin = await createApiUser(server, people.sofia);
+  await admin.request('PATCH', '/admin/sso', { isRequired: false });
+});
 
 /** Returns the provider's page. */
 async function startSso(page, email) {

@@ -90,7 +90,7 @@ describe('the connection test', () => {
     expect(body.checks[2]).toEqual({
       name: 'credentials',
       status: 'failed',
-      message: 'client authentication failed',
+      message: 'Client authentication failed',
     });
   });
 

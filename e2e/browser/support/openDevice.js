@@ -5,7 +5,7 @@ import { windowSizes } from '../../support/windowSizes.js';
 
 /** Runs in the page before the app. Playwright's offline mode would also cut off the bundle. */
 function configurePage(serverUrl) {
-  if (location.origin === 'null') return;
+  if (location.origin === 'null' || window !== window.top) return;
   localStorage.setItem('preview.serverUrl', serverUrl);
   Object.defineProperty(navigator, 'onLine', {
     get: () => localStorage.getItem('test.airplaneMode') !== 'true',

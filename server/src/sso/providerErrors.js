@@ -29,6 +29,7 @@ export function describeOAuthError({ error, error_description: description }) {
   return message
     .replace(/[\p{Cc}\s]+/gu, ' ')
     .trim()
+    .replace(/^[a-z]+ /, (word) => word[0].toUpperCase() + word.slice(1))
     .slice(0, MAXIMUM_MESSAGE_LENGTH)
     .toWellFormed();
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Banner, Button, useToast } from '../../../components/ui/index.js';
 import { cancelDomainClaim } from '../../../data/sso/ssoCommands.js';
 import { useVerifyDomainClaim } from '../../../data/sso/ssoSettingsHooks.js';
+import { useLayout } from '../../../theme/index.js';
 import { CopyField } from '../parts/CopyField.js';
 import { useConfirmedCommand } from '../parts/useConfirmedCommand.js';
 import { DomainSheet } from './DomainSheet.js';
@@ -68,6 +69,16 @@ function DomainClaimCard({ claim, currentDomain, disabled }) {
 
 export function DomainCard({ settings: { domain, domainClaim }, disabled }) {
   const [isChanging, setIsChanging] = useState(false);
+  const { isCompact } = useLayout();
+  const changeButton = !domainClaim && (
+    <Button
+      label="Change domain"
+      variant="secondary"
+      disabled={disabled}
+      onPress={() => setIsChanging(true)}
+    />
+  );
+
   return (
     <>
       <SettingsCard
@@ -76,17 +87,9 @@ export function DomainCard({ settings: { domain, domainClaim }, disabled }) {
         title={domain}
         status={{ label: 'Verified', tone: 'success', icon: 'check' }}
         description="Addresses in this domain belong to your organization."
+        trailing={!isCompact && changeButton}
       >
-        {!domainClaim && (
-          <CardActions>
-            <Button
-              label="Change domain"
-              variant="secondary"
-              disabled={disabled}
-              onPress={() => setIsChanging(true)}
-            />
-          </CardActions>
-        )}
+        {isCompact && changeButton && <CardActions>{changeButton}</CardActions>}
       </SettingsCard>
       {domainClaim && (
         <DomainClaimCard claim={domainClaim} currentDomain={domain} disabled={disabled} />

@@ -1,5 +1,6 @@
 import { getProviderProblems, isSameClient } from '@fieldstone/domain';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import {
   Banner,
   Button,
@@ -54,6 +55,8 @@ export function ProviderSheet({ settings: { provider, redirectUri }, onClose }) 
     setIsSubmitted(true);
     if (Object.values(problems).some(Boolean)) return null;
     clearResults();
+    // The result appears above the fields, where the keyboard would keep it out of view.
+    Keyboard.dismiss();
     return command.run(values);
   }
 

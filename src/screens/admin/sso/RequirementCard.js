@@ -1,6 +1,8 @@
-import { Card, SwitchRow } from '../../../components/ui/index.js';
+import { accentColors } from '@fieldstone/domain';
+import { Switch } from '../../../components/ui/index.js';
 import { setRequirement } from '../../../data/sso/ssoCommands.js';
 import { useConfirmedCommand } from '../parts/useConfirmedCommand.js';
+import { SettingsCard } from './SettingsCard.js';
 
 export function RequirementCard({ settings: { domain, isRequired }, disabled }) {
   const change = useConfirmedCommand(setRequirement);
@@ -31,15 +33,19 @@ export function RequirementCard({ settings: { domain, isRequired }, disabled }) 
   }
 
   return (
-    <Card>
-      <SwitchRow
-        label="Require SSO"
-        description="Members must use their company account. Admins keep e-mail codes, so nobody is locked out."
-        icon="shield-lock-outline"
-        value={isRequired}
-        disabled={disabled || change.isRunning}
-        onValueChange={isRequired ? allowCodes : requireSso}
-      />
-    </Card>
+    <SettingsCard
+      icon="shield-lock-outline"
+      color={accentColors[0]}
+      title="Require SSO"
+      description="Members must use their company account. Admins keep e-mail codes, so nobody is locked out."
+      trailing={
+        <Switch
+          accessibilityLabel="Require SSO"
+          value={isRequired}
+          disabled={disabled || change.isRunning}
+          onValueChange={isRequired ? allowCodes : requireSso}
+        />
+      }
+    />
   );
 }

@@ -3,8 +3,8 @@ import { AppText, Banner, Icon } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
 
 const checkLabels = {
-  discovery: 'Provider found',
-  signingKeys: 'Signing keys loaded',
+  discovery: 'Issuer',
+  signingKeys: 'Signing keys',
   credentials: 'Client ID and secret',
 };
 
