@@ -22,6 +22,6 @@ export const roleDetails = {
     phrase: 'a viewer',
     icon: 'eye-outline',
     color: slate,
-    description: 'Sees every table, but can’t change anything.',
+    description: 'Reads tables, chats and comments, but can’t edit rows.',
   },
 };
