@@ -210,6 +210,22 @@ describe('mail', () => {
     expect(await listMentionMail()).toHaveLength(1);
   });
 
+  test('a mention is not marked as mailed while its mail is being sent', async () => {
+    const messageId = await mentionViewer();
+    const sendMail = vi.fn(() =>
+      server.database.queryRow('SELECT is_mailed FROM notifications WHERE ref_id = $1', [
+        messageId,
+      ]),
+    );
+
+    await sendMentionMail(
+      { ...server.context, mailer: { sendMail } },
+      (await listJobs())[0].payload,
+    );
+
+    expect(sendMail).toHaveResolvedWith({ is_mailed: false });
+  });
+
   test.each([
     [
       'the mention was read',

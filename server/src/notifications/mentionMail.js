@@ -2,7 +2,7 @@ import { formatMessageBody } from '@fieldstone/domain';
 import { enqueueJob } from '../jobs/queries.js';
 import { renderMail } from '../mail/renderMail.js';
 import { findMailRecipient, listUserNames } from '../users/queries.js';
-import { claimUnreadMentions, releaseMentions } from './queries.js';
+import { listUnmailedMentions, lockMentionMail, markMentionsMailed } from './queries.js';
 
 const MAIL_DELAY_MS = 10 * 60_000;
 const LISTED_MENTION_COUNT = 20;
@@ -21,7 +21,7 @@ function describeMention({ authorId, workspaceName, rowId, body, mentions }, nam
   return `${names.get(authorId)} in ${location}: ${createExcerpt(formatMessageBody(body, getName))}`;
 }
 
-async function composeMail({ database, config }, { email, mentions }) {
+async function composeMail(database, { publicUrl, email, mentions }) {
   const listedMentions = mentions.slice(0, LISTED_MENTION_COUNT);
   const userIds = listedMentions.flatMap((mention) => [mention.authorId, ...mention.mentions]);
   const users = await listUserNames(database, userIds);
@@ -42,7 +42,7 @@ async function composeMail({ database, config }, { email, mentions }) {
     paragraphs,
     link: {
       label: 'Open Fieldstone',
-      url: `${config.publicUrl}/join?email=${encodeURIComponent(email)}`,
+      url: `${publicUrl}/join?email=${encodeURIComponent(email)}`,
     },
     footer: 'You can turn these e-mails off in the app, under Account.',
   });
@@ -53,20 +53,21 @@ export function scheduleMentionMail(transaction, { userIds, notifiedAt }) {
   return enqueueJob(transaction, 'sendMentionMail', { userIds, notifiedAt }, { runAt });
 }
 
-async function mailUser(context, { userId, notifiedAt }) {
-  const { database, mailer } = context;
+/** Mentions are marked after the send, so a killed process can repeat a mail but not lose it. */
+async function mailUser({ database, mailer, config }, { userId, notifiedAt }) {
   const email = await findMailRecipient(database, userId);
   if (!email) return;
-  // The claim commits first, so that no row lock is held while the SMTP server answers.
-  const mentions = await claimUnreadMentions(database, { userId, notifiedAt });
-  if (mentions.length === 0) return;
-  try {
-    await mailer.sendMail({ to: email, ...(await composeMail(context, { email, mentions })) });
-  } catch (error) {
-    const ids = mentions.map(({ id }) => id);
-    await releaseMentions(database, ids);
-    throw error;
-  }
+  await database.runTransaction(async (transaction) => {
+    await lockMentionMail(transaction, userId);
+    const mentions = await listUnmailedMentions(transaction, { userId, notifiedAt });
+    if (mentions.length === 0) return;
+    const mail = await composeMail(transaction, { publicUrl: config.publicUrl, email, mentions });
+    await mailer.sendMail({ to: email, ...mail });
+    await markMentionsMailed(
+      transaction,
+      mentions.map(({ id }) => id),
+    );
+  });
 }
 
 /**

@@ -54,11 +54,18 @@ export function listUserNotifications(database, { userId, beforeId, limit }) {
   );
 }
 
+/** Serializes the mails to one user. The lock blocks no write to a notification. */
+export async function lockMentionMail(transaction, userId) {
+  await transaction.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    `mentionMail:${userId}`,
+  ]);
+}
+
 /**
- * Marks the user's unread mentions as mailed and returns them, oldest first, provided that one of
- * them was created at or before `notifiedAt`. Concurrent calls never return the same mention.
+ * Returns the user's unread mentions that no mail has listed, oldest first, provided that one of
+ * them was created at or before `notifiedAt`.
  */
-export function claimUnreadMentions(database, { userId, notifiedAt }) {
+export function listUnmailedMentions(database, { userId, notifiedAt }) {
   return database.queryRows(
     `WITH candidates AS (
        SELECT notifications.id, notifications.created_at AS "at", messages.sequence, body,
@@ -69,17 +76,13 @@ export function claimUnreadMentions(database, { userId, notifiedAt }) {
        JOIN workspaces ON workspaces.id = notifications.workspace_id
        WHERE user_id = $1 AND notifications.kind = 'mention' AND NOT is_read AND NOT is_mailed
          AND $1 = ANY(mentions) AND workspaces.id IN (${ACCESSIBLE_WORKSPACE_IDS})
-     ), claimed AS (
-       UPDATE notifications SET is_mailed = true
-       WHERE id IN (SELECT id FROM candidates) AND NOT is_mailed
-         AND EXISTS (SELECT FROM candidates WHERE "at" <= $2)
-       RETURNING id
      )
-     SELECT * FROM candidates JOIN claimed USING (id) ORDER BY "at", sequence`,
+     SELECT * FROM candidates WHERE EXISTS (SELECT FROM candidates WHERE "at" <= $2)
+     ORDER BY "at", sequence`,
     [userId, notifiedAt],
   );
 }
 
-export async function releaseMentions(database, ids) {
-  await database.query('UPDATE notifications SET is_mailed = false WHERE id = ANY($1)', [ids]);
+export async function markMentionsMailed(database, ids) {
+  await database.query('UPDATE notifications SET is_mailed = true WHERE id = ANY($1)', [ids]);
 }
