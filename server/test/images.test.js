@@ -10,6 +10,8 @@ const server = useTestServer();
 // createImage() at its default size, encoded by libheif's heif-enc.
 const heic = await readFile(new URL('./support/redBlue.heic', import.meta.url));
 
+const exif = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } };
+
 let owner, workspaceId;
 beforeAll(async () => {
   ({ owner, workspaceId } = await createWorkspaceFixture(server));
@@ -45,7 +47,6 @@ test('a JPEG with EXIF orientation 6 is upright', async () => {
 });
 
 test.each(['/thumbnail', '/preview'])('%s has no location or other metadata', async (suffix) => {
-  const exif = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } };
   const photo = await uploadPhoto(await createImage().withExif(exif).jpeg().toBuffer());
 
   const metadata = await sharp(await downloadRendition(photo, suffix)).metadata();
@@ -53,20 +54,34 @@ test.each(['/thumbnail', '/preview'])('%s has no location or other metadata', as
   expect(metadata.exif).toBeUndefined();
 });
 
-test.each(['/thumbnail', '/preview'])('HEIC bytes named .jpg are shown by %s', async (suffix) => {
-  const photo = await uploadPhoto(heic);
+test.each(['', '/thumbnail'])(
+  'HEIC bytes named .jpg download as a JPEG from "%s"',
+  async (suffix) => {
+    const photo = await uploadPhoto(heic);
 
-  const rendition = await downloadRendition(photo, suffix);
+    const rendition = await downloadRendition(photo, suffix);
 
-  expect(photo).toMatchObject({ mime: 'image/heic', width: 120, height: 80 });
-  expect(await getPixelColor(rendition, { left: 10, top: 40 })).toBe('red');
+    expect(photo).toMatchObject({ mime: 'image/jpeg', width: 120, height: 80 });
+    expect(await getPixelColor(rendition, { left: 10, top: 40 })).toBe('red');
+  },
+);
+
+test('an AVIF original is stored as a JPEG without its location', async () => {
+  const content = await createImage().withExif(exif).avif().toBuffer();
+  expect((await sharp(content).metadata()).exif).toBeDefined();
+
+  const photo = await owner.uploadFile(workspaceId, { name: 'Roof.avif', content });
+
+  expect(photo.name).toBe('Roof.jpg');
+  expect((await sharp(await downloadRendition(photo, '')).metadata()).exif).toBeUndefined();
 });
 
-test.each([
-  ['JPEG', async () => (await createJpeg()).subarray(0, 100)],
-  ['HEIC', () => heic.subarray(0, 100)],
-])('a corrupt %s is a file without a thumbnail', async (format, createContent) => {
-  const photo = await uploadPhoto(await createContent());
+test('a corrupt HEIC is refused, because its metadata cannot be removed', async () => {
+  await expect(uploadPhoto(heic.subarray(0, 100))).rejects.toThrow('415');
+});
+
+test('a corrupt JPEG is a file without a thumbnail', async () => {
+  const photo = await uploadPhoto((await createJpeg()).subarray(0, 100));
 
   expect(photo).toMatchObject({ isUploaded: true, hasThumbnail: false });
   await owner.download(photo.id).expect(200);

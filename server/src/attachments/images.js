@@ -8,7 +8,7 @@ import sharp from 'sharp';
 const DECODE_TIMEOUT_SECONDS = 60;
 
 /** The longest side of each rendition, in pixels. */
-export const renditionSizes = { thumbnail: 512, preview: 2048 };
+export const renditionSizes = { thumbnail: 512, preview: 2048, original: 4096 };
 
 const heicMimes = ['image/heic', 'image/heif', 'image/heic-sequence', 'image/heif-sequence'];
 const sharpMimes = [
@@ -20,6 +20,11 @@ const sharpMimes = [
   'image/avif',
   'image/tiff',
 ];
+
+/** Returns true for HEIC and AVIF, which some devices cannot decode and so send with metadata. */
+export function isHeifMime(mime) {
+  return heicMimes.includes(mime) || mime === 'image/avif';
+}
 
 // Decoding one image at a time bounds memory. HEIC is much slower, so it has its own queue.
 const sharpQueue = pLimit(1);

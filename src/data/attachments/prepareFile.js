@@ -25,6 +25,8 @@ const unknownMime = 'application/octet-stream';
 const extensionsByFormat = { jpeg: 'jpg', png: 'png' };
 // An image picked as a document, such as a site plan, keeps more detail than a photo.
 const maximumSidesByKind = { photo: 2560, document: 4096 };
+// A library photo of any other format, such as RAW, is converted or refused: it holds a location too.
+const otherPhotoType = { convertedFormat: 'jpeg' };
 
 const createRefusal = (reason) => new CommandError(createInvalidItemFailure(reason));
 
@@ -45,8 +47,8 @@ async function convertImage({ imageEditor }, path, { imageType, kind }) {
     });
     return { ...image, mime: `image/${format}`, extension: extensionsByFormat[format] };
   } catch {
-    if (imageType.isPortable) throw createRefusal('This photo is damaged or too large to open.');
-    return null;
+    if (imageType.isConvertedByServer) return null;
+    throw createRefusal('This photo is damaged or too large to open.');
   }
 }
 
@@ -65,7 +67,9 @@ async function importFile(session, { id, source, kind }) {
   const path = getPath(name);
   await fileSystem.importFile(source.uri, path);
 
-  const imageType = detectImageType(await fileSystem.readHeader(path, headerLength));
+  const imageType =
+    detectImageType(await fileSystem.readHeader(path, headerLength)) ??
+    (kind === 'photo' ? otherPhotoType : undefined);
   const image =
     imageType?.convertedFormat && (await convertImage(adapters, path, { imageType, kind }));
   if (!image) {

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { limits } from '@fieldstone/domain';
+import sharp from 'sharp';
 
 import { createPhoto, readImageMetadata } from '../../../e2e/support/createPhoto.js';
 import { getUserDirectory } from '../../sync/files/filePaths.js';
@@ -43,6 +44,16 @@ test.each(['photo', 'document'])('a photo picked as a %s loses its location', as
   const file = await pickFile({ name: 'Roof.jpg', bytes, kind });
 
   expect((await readStoredImage(file)).exif).toBeUndefined();
+});
+
+test('a library photo of another format is converted to JPEG', async () => {
+  const bytes = await sharp(await createPhoto())
+    .tiff()
+    .toBuffer();
+
+  const file = await pickFile({ name: 'Roof.tif', bytes, kind: 'photo' });
+
+  expect(file).toMatchObject({ name: 'Roof.jpg', mime: 'image/jpeg' });
 });
 
 test('a file that only claims to be an image is not one', async () => {

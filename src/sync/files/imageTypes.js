@@ -6,8 +6,19 @@ const imageTypes = [
   { mime: 'image/png', signature: /^\x89PNG/, convertedFormat: 'png', isPortable: true },
   { mime: 'image/webp', signature: /^RIFF.{4}WEBP/s, convertedFormat: 'png', isPortable: true },
   { mime: 'image/gif', signature: /^GIF8[79]a/, isPortable: true },
-  { mime: 'image/heic', signature: /^.{4}ftyp(hei[cxms]|mif1)/s, convertedFormat: 'jpeg' },
-  { mime: 'image/avif', signature: /^.{4}ftypavif/s, convertedFormat: 'jpeg' },
+  {
+    mime: 'image/heic',
+    signature: /^.{4}ftyp(hei[cx]|hev[cx]|mif1|msf1)/s,
+    convertedFormat: 'jpeg',
+    isConvertedByServer: true,
+  },
+  { mime: 'image/heif', signature: /^.{4}ftyphei[fms]/s, convertedFormat: 'jpeg' },
+  {
+    mime: 'image/avif',
+    signature: /^.{4}ftypavi[fs]/s,
+    convertedFormat: 'jpeg',
+    isConvertedByServer: true,
+  },
 ];
 
 /** Returns the image type that a file's first bytes show, or undefined. */

@@ -7,7 +7,8 @@ import {
   setUploadState,
 } from '../../database/uploads.js';
 import { accessEnded } from '../workspaceList.js';
-import { addToCache } from './fileStorage.js';
+import { addToCache, deleteRowsAndFiles } from './fileStorage.js';
+import { getImageType } from './imageTypes.js';
 
 const transientStatuses = [401, 408, 429];
 
@@ -36,12 +37,17 @@ async function sendUpload({ adapters }, { fileApi, transfers }, upload) {
   }
 }
 
-/** The uploaded file stays on the device as a cached one. */
-async function completeUpload(transaction, upload, now) {
-  const [deletedUpload] = await deleteUpload(transaction, upload.id);
-  if (!deletedUpload) return;
-  const file = { ...upload, attachmentId: upload.id, variant: 'original' };
-  await storeCachedFile(transaction, file, now);
+/** The uploaded file stays on the device as a cached one, unless the server has converted it. */
+function completeUpload(session, upload) {
+  if (getImageType(upload.mime)?.isConvertedByServer) {
+    return deleteRowsAndFiles(session, (transaction) => deleteUpload(transaction, upload.id));
+  }
+  return addToCache(session, async (transaction) => {
+    const [deletedUpload] = await deleteUpload(transaction, upload.id);
+    if (!deletedUpload) return;
+    const file = { ...upload, attachmentId: upload.id, variant: 'original' };
+    await storeCachedFile(transaction, file, session.adapters.clock.now());
+  });
 }
 
 /**
@@ -49,7 +55,7 @@ async function completeUpload(transaction, upload, now) {
  * file queued; a refusal by the server leaves it failed.
  */
 export async function uploadNextFile(session, connection) {
-  const { database, adapters } = session;
+  const { database } = session;
   const upload = await database.write(async (transaction) => {
     await queueAcceptedUploads(transaction);
     const nextUpload = await getNextUpload(transaction);
@@ -64,9 +70,7 @@ export async function uploadNextFile(session, connection) {
     await database.write((transaction) => setUploadState(transaction, upload.id, change));
     return true;
   }
-  await addToCache(session, (transaction) =>
-    completeUpload(transaction, upload, adapters.clock.now()),
-  );
+  await completeUpload(session, upload);
   // The server sends no event to the session that uploaded.
   session.requestSync({ workspaceId: upload.workspaceId });
   return true;
