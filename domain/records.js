@@ -81,7 +81,7 @@ export const recordTypes = Object.freeze({
     required: ['tableId'],
   },
   attachment: {
-    actions: ['create'],
+    actions: ['create', 'delete'],
     canWrite: canChat,
     guards: {
       name: (value) => isShortText(value, limits.fileNameLength) && value !== '',

@@ -78,9 +78,18 @@ test('HEIC bytes named .jpg are shown as a photo on another device', async () =>
 
   const { mime, isPhoto, displayVariant } = await colleague.getAttachment(photo);
 
-  expect({ mime, isPhoto }).toEqual({ mime: 'image/heic', isPhoto: true });
+  expect({ mime, isPhoto }).toEqual({ mime: 'image/jpeg', isPhoto: true });
   const picture = await colleague.readFile(photo, displayVariant);
   expect(await readImageMetadata(picture)).toMatchObject({ format: 'jpeg', width: 120 });
+});
+
+test('the sender of a HEIC that it cannot decode gets the server’s JPEG', async () => {
+  const { device } = await createScenario();
+  const bytes = readFileSync('server/test/support/redBlue.heic');
+
+  const photo = await device.attachFile({ name: 'Meter.heic', bytes, kind: 'photo' });
+
+  expect(await readImageMetadata(await device.readFile(photo))).toMatchObject({ format: 'jpeg' });
 });
 
 test('a value does not wait for its file, which others see as awaited', async () => {
@@ -149,7 +158,8 @@ test('a duplicated row shares its files', async () => {
   const file = await device.attachFile();
 
   const parameters = { workspaceId, tableId: table.id, rowIds: [row.id] };
-  const [copyId] = await device.run(duplicateRows, parameters);
+  const { copyIds } = await device.run(duplicateRows, parameters);
+  const [copyId] = copyIds;
   await device.synchronize();
 
   const copy = (await device.read(getRows, [copyId])).get(copyId);
@@ -180,6 +190,19 @@ test('discarding a refused upload deletes its file', async () => {
 
   await waitUntil(() => device.listFileNames().length === 0);
   expect((await device.read(countUnsentWork)).totalCount).toBe(0);
+});
+
+test('other members stop waiting for a discarded upload', async () => {
+  const { device, owner, addDevice } = await createScenario();
+  device.interceptOnce('/attachments', refuseUpload);
+  const file = await device.attachFile();
+  await device.waitForState(file, 'failed');
+  const colleague = await addDevice(owner);
+  await colleague.waitForState(file, 'awaited');
+
+  await device.run(discardUpload, { attachmentId: file.id });
+
+  await colleague.waitForState(file, 'missing');
 });
 
 test('cancelling an upload lets the next one go', async () => {

@@ -40,6 +40,39 @@ async function postAndDelete(client, attachmentId) {
   await client.apply(workspaceId, [{ type: 'message.delete', id }]);
 }
 
+describe('attachment.delete', () => {
+  const createDeletion = (id) => ({ type: 'attachment.delete', id });
+
+  test('it keeps a file whose upload has completed', async () => {
+    const id = await uploadFile(owner);
+
+    await owner.apply(workspaceId, [createDeletion(id)]);
+
+    await editor.download(id).expect(200);
+  });
+
+  test('only the creator may send it', async () => {
+    const item = createAttachmentItem();
+    await editor.apply(workspaceId, [item]);
+
+    const results = await owner.push(workspaceId, [createDeletion(item.id)]);
+
+    expect(results).toMatchObject([{ code: 'forbidden' }]);
+  });
+
+  test('a value that holds the abandoned file can still be written', async () => {
+    const item = createAttachmentItem();
+    await owner.apply(workspaceId, [item, createFileItem('add', item.id), createDeletion(item.id)]);
+
+    await owner.apply(workspaceId, [
+      createFileItem('remove', item.id, 1),
+      createFileItem('add', item.id, 2),
+    ]);
+
+    expect(await pullFiles()).toEqual([item.id]);
+  });
+});
+
 describe('file values', () => {
   test('two people who add a photo offline both keep it, whatever their timestamps', async () => {
     const [firstId, secondId] = [await uploadFile(owner), await uploadFile(editor)];

@@ -1,5 +1,7 @@
 import { indexById } from '../../database/collections.js';
+import { getStructureRecord } from '../../database/structure.js';
 import { getUploads, registerUploads, setUploadState } from '../../database/uploads.js';
+import { enqueueItems } from '../../sync/enqueueItems.js';
 import { deleteObsoleteFiles } from '../../sync/files/fileStorage.js';
 
 /**
@@ -35,11 +37,17 @@ export async function cancelTransfer(session, { attachmentId }) {
   session.files.transfers.cancel(attachmentId);
 }
 
-/** Deletes the only copy of a file that failed to upload, or that was picked and not used. */
+/**
+ * Deletes the only copy of a file that failed to upload, or that was picked and not used. A failed
+ * one's attachment is deleted too, so that other members stop waiting for it.
+ */
 export async function discardUpload(session, { attachmentId }) {
-  await changeUpload(session, attachmentId, {
-    fromStates: ['failed', 'picked'],
-    state: 'discarded',
+  await session.database.write(async (transaction) => {
+    const change = { fromStates: ['failed', 'picked'], state: 'discarded' };
+    const [upload] = await setUploadState(transaction, attachmentId, change);
+    const workspaceId = upload?.workspaceId;
+    if (!workspaceId || !(await getStructureRecord(transaction, 'workspace', workspaceId))) return;
+    await enqueueItems(transaction, workspaceId, [{ type: 'attachment.delete', id: attachmentId }]);
   });
   await deleteObsoleteFiles(session);
 }

@@ -41,7 +41,8 @@ async function getAttachmentRecords(reader, ids) {
 async function getOutboxRecords(reader, ids) {
   const entries = await reader.getAll(
     `SELECT record_id AS id, workspace_id AS workspaceId, items -> '$[0].data' AS data FROM outbox
-     WHERE record_type = 'attachment' AND record_id IN (SELECT value FROM json_each(?))`,
+     WHERE record_id IN (SELECT value FROM json_each(?))
+       AND items ->> '$[0].type' = 'attachment.create'`,
     [JSON.stringify(ids)],
   );
   return indexById(

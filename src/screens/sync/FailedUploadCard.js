@@ -31,7 +31,7 @@ export const FailedUploadCard = memo(function FailedUploadCard({ upload }) {
   async function discard() {
     const isConfirmed = await confirm({
       title: `Discard “${name}”?`,
-      message: 'It was never uploaded, so nobody will be able to open it.',
+      message: 'It was never uploaded, so everyone will see it as no longer available.',
       confirmLabel: 'Discard',
       isDestructive: true,
     });

@@ -6,9 +6,25 @@ const fileMissing = {
   reason: 'A file is no longer in the workspace',
 };
 
-/** Returns a failure unless each loaded id is an attachment of this workspace and not deleted. */
+// A row keeps the id of an abandoned upload, and must still be duplicated and restored with it.
+const isUsable = (attachment) => attachment?.deletedAt === null || attachment?.isUsedInRow;
+
+/** Returns a failure unless each loaded id is a usable attachment of this workspace. */
 export function getAttachmentsFailure(batch, ids) {
-  return ids.every((id) => batch.attachments.get(id)?.deletedAt === null) ? null : fileMissing;
+  return ids.every((id) => isUsable(batch.attachments.get(id))) ? null : fileMissing;
+}
+
+function markDeleted(batch, attachment) {
+  batch.attachments.update(attachment, {
+    name: '',
+    mime: '',
+    bytes: 0,
+    width: null,
+    height: null,
+    isUploaded: false,
+    hasThumbnail: false,
+    deletedAt: batch.now,
+  });
 }
 
 export function retainForRow(batch, ids) {
@@ -36,16 +52,7 @@ export async function releaseFromMessage(batch, ids) {
     if (isUsed || attachment.createdBy !== batch.actor.id) continue;
 
     objectKeys.push(attachment.objectKey);
-    batch.attachments.update(attachment, {
-      name: '',
-      mime: '',
-      bytes: 0,
-      width: null,
-      height: null,
-      isUploaded: false,
-      hasThumbnail: false,
-      deletedAt: batch.now,
-    });
+    markDeleted(batch, attachment);
   }
   if (objectKeys.length === 0) return;
   await enqueueJob(batch.transaction, 'deleteAttachmentFiles', { objectKeys });
@@ -71,9 +78,20 @@ function createAttachment(batch, { id, data }) {
   return null;
 }
 
+/** The creator has given up the upload. An upload that completed meanwhile is kept. */
+function abandonAttachment(batch, { id }) {
+  const attachment = batch.attachments.get(id);
+  if (!attachment) return null;
+  if (attachment.createdBy !== batch.actor.id) return failures.forbidden;
+  if (!attachment.isUploaded && !attachment.deletedAt) markDeleted(batch, attachment);
+  return null;
+}
+
+function addReferences(references, { id }) {
+  references.attachments.add(id);
+}
+
 export const attachmentHandlers = {
-  'attachment.create': {
-    addReferences: (references, { id }) => references.attachments.add(id),
-    apply: createAttachment,
-  },
+  'attachment.create': { addReferences, apply: createAttachment },
+  'attachment.delete': { addReferences, apply: abandonAttachment },
 };
