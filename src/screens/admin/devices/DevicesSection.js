@@ -42,7 +42,7 @@ const columns = {
 function getStatus({ isCurrent, isStale }) {
   if (isCurrent) return { label: 'This device', tone: 'info' };
   if (isStale) return { label: 'Not syncing', icon: 'alert-outline', tone: 'warning' };
-  return { label: 'Syncing', tone: 'success' };
+  return { label: 'In use', tone: 'success' };
 }
 
 function DeviceRow({ device, timeContext, onPress }) {
