@@ -8,7 +8,7 @@ export * from './dates.js';
 export * from './failures.js';
 export { listFileChanges } from './fieldTypes/file.js';
 export * from './fieldTypes/index.js';
-export { findChoice, getChoiceLabelKey } from './fieldTypes/list.js';
+export { findChoice, findChoiceIdByLabel, getChoiceLabelKey } from './fieldTypes/list.js';
 export * from './guards.js';
 export * from './items.js';
 export * from './limits.js';

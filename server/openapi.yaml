@@ -30,7 +30,7 @@ paths:
   /join:
     get:
       operationId: getJoinPage
-      summary: The page that an invitation mail links to. It opens the app on this server.
+      summary: The page that invitation and mention mails link to. It opens the app on this server.
       security: []
       # Mail gateways append their own parameters to links.
       x-eov-allow-unknown-query-parameters: true
@@ -913,6 +913,287 @@ paths:
                         kind: { $ref: '#/components/schemas/WorkspaceKind' }
         default: { $ref: '#/components/responses/Error' }
 
+  /v1/workspaces/{workspaceId}/tables:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+    get:
+      operationId: listKeyTables
+      summary: Lists the workspace's tables.
+      security: [{ apiKey: [] }]
+      responses:
+        '200':
+          description: The tables.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [tables]
+                properties:
+                  tables:
+                    type: array
+                    items: { $ref: '#/components/schemas/IntegrationTable' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /v1/workspaces/{workspaceId}/tables/{tableId}/fields:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+      - $ref: '#/components/parameters/TableId'
+    get:
+      operationId: listKeyFields
+      summary: Lists the table's fields.
+      security: [{ apiKey: [] }]
+      responses:
+        '200':
+          description: The fields.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [fields]
+                properties:
+                  fields:
+                    type: array
+                    items: { $ref: '#/components/schemas/IntegrationField' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /v1/workspaces/{workspaceId}/tables/{tableId}/rows:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+      - $ref: '#/components/parameters/TableId'
+    get:
+      operationId: listRows
+      summary: Returns a page of the rows that meet every condition.
+      security: [{ apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/RowFilter'
+        - $ref: '#/components/parameters/RowSort'
+        - $ref: '#/components/parameters/TimeZone'
+        - $ref: '#/components/parameters/RowFormat'
+        - $ref: '#/components/parameters/RowLimit'
+        - $ref: '#/components/parameters/RowCursor'
+      responses:
+        '200':
+          description: The page. It has fewer than `limit` rows when they are large.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [rows, nextCursor]
+                properties:
+                  rows:
+                    type: array
+                    items: { $ref: '#/components/schemas/IntegrationRow' }
+                  nextCursor: { type: string, nullable: true, description: Null on the last page. }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createRows
+      summary: Creates rows. Each needs every required field.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [rows]
+              additionalProperties: false
+              properties:
+                rows:
+                  type: array
+                  minItems: 1
+                  maxItems: 1000
+                  items: { $ref: '#/components/schemas/RowInput' }
+      responses:
+        '200': { $ref: '#/components/responses/RowResults' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateRows
+      summary: Changes the given values of existing rows.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [rows]
+              additionalProperties: false
+              properties:
+                rows:
+                  type: array
+                  minItems: 1
+                  maxItems: 1000
+                  items: { $ref: '#/components/schemas/RowUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/RowResults' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: upsertRows
+      summary: Updates the row that has the same value in `keyField`, or creates one.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [keyField, rows]
+              additionalProperties: false
+              properties:
+                keyField: { type: string, description: The name or id of a text or number field. }
+                rows:
+                  type: array
+                  minItems: 1
+                  maxItems: 1000
+                  items: { $ref: '#/components/schemas/RowInput' }
+      responses:
+        '200': { $ref: '#/components/responses/RowResults' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /v1/workspaces/{workspaceId}/tables/{tableId}/rows/{rowId}:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+      - $ref: '#/components/parameters/TableId'
+      - $ref: '#/components/parameters/RowId'
+    get:
+      operationId: getRow
+      summary: Returns one row.
+      security: [{ apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/RowFormat'
+      responses:
+        '200':
+          description: The row.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IntegrationRow' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /v1/workspaces/{workspaceId}/tables/{tableId}/deletions:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+      - $ref: '#/components/parameters/TableId'
+    post:
+      operationId: deleteRows
+      summary: Deletes rows. Deleting a deleted row succeeds.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [ids]
+              additionalProperties: false
+              properties:
+                ids:
+                  type: array
+                  minItems: 1
+                  maxItems: 1000
+                  items: { type: string }
+      responses:
+        '200': { $ref: '#/components/responses/RowResults' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /v1/workspaces/{workspaceId}/tables/{tableId}/changes:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+      - $ref: '#/components/parameters/TableId'
+    get:
+      operationId: listRowChanges
+      summary: Returns the rows that were created, changed or deleted after `cursor`.
+      description: After `cursor_expired`, start again without `cursor`.
+      security: [{ apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/RowFormat'
+        - $ref: '#/components/parameters/RowLimit'
+        - $ref: '#/components/parameters/RowCursor'
+      responses:
+        '200':
+          description: The changes, in commit order.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [changes, hasFieldChanges, cursor, hasMore]
+                properties:
+                  changes:
+                    type: array
+                    items: { $ref: '#/components/schemas/RowChange' }
+                  hasFieldChanges: { type: boolean }
+                  cursor: { type: string, description: Continues behind this page. }
+                  hasMore: { type: boolean }
+        default: { $ref: '#/components/responses/Error' }
+
+  /v1/workspaces/{workspaceId}/attachments:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+    post:
+      operationId: uploadKeyAttachment
+      summary: Stores a file of up to 25 MB, for use in a file value.
+      description: The other parts must precede `file`. Repeating an `id` returns the first upload.
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                id: { $ref: '#/components/schemas/Id' }
+                name: { type: string, maxLength: 255, description: Defaults to the name of `file`. }
+                file: { type: string, format: binary }
+      responses:
+        '200':
+          description: The attachment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IntegrationAttachment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /v1/workspaces/{workspaceId}/attachments/{attachmentId}:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+      - $ref: '#/components/parameters/AttachmentId'
+    get:
+      operationId: getKeyAttachment
+      summary: Describes a file of a row, or one that the key uploaded.
+      security: [{ apiKey: [] }]
+      responses:
+        '200':
+          description: The attachment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IntegrationAttachment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /v1/workspaces/{workspaceId}/attachments/{attachmentId}/content:
+    parameters:
+      - $ref: '#/components/parameters/WorkspaceId'
+      - $ref: '#/components/parameters/AttachmentId'
+    get:
+      operationId: downloadKeyAttachment
+      summary: Returns the uploaded bytes; `not_found` until uploaded.
+      security: [{ apiKey: [] }]
+      responses:
+        '200': { $ref: '#/components/responses/File' }
+        '206': { $ref: '#/components/responses/File' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /openapi.yaml:
+    get:
+      operationId: getApiDescription
+      summary: Returns this file.
+      security: []
+      responses:
+        '200':
+          description: The OpenAPI description.
+          content:
+            text/yaml:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer }
@@ -971,8 +1252,69 @@ components:
       in: path
       required: true
       schema: { $ref: '#/components/schemas/Id' }
+    TableId:
+      name: tableId
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    RowId:
+      name: rowId
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Id' }
+    # These are strings because the validator refuses `+` for a space in a parameter with `content`.
+    RowFilter:
+      name: filter
+      in: query
+      description: >-
+        A JSON array of up to 20 `{field, operator, value}`. `field` is a name or an id, and
+        `operator` is one of that field's `operators`.
+      example: '[{"field":"Status","operator":"isAnyOf","value":["Open"]}]'
+      allowReserved: true
+      schema: { type: string, default: '[]' }
+    RowSort:
+      name: sort
+      in: query
+      description: >-
+        A JSON array of up to 5 `{field, direction}`. `direction` is `ascending` (the default) or
+        `descending`. Without it, rows come in order of creation.
+      example: '[{"field":"Reading","direction":"descending"}]'
+      allowReserved: true
+      schema: { type: string, default: '[]' }
+    TimeZone:
+      name: timeZone
+      in: query
+      description: The IANA time zone in which a filter's days begin.
+      allowReserved: true
+      schema: { type: string, maxLength: 100, default: UTC }
+    RowFormat:
+      name: format
+      in: query
+      description: Whether values use field names and choice labels, or their ids.
+      schema: { type: string, enum: [names, ids], default: names }
+    RowLimit:
+      name: limit
+      in: query
+      schema: { type: integer, minimum: 1, maximum: 1000, default: 100 }
+    RowCursor:
+      name: cursor
+      in: query
+      description: From the previous page.
+      schema: { type: string, maxLength: 6000 }
 
   responses:
+    RowResults:
+      description: One result per row, in order. A row is written completely or not at all.
+      content:
+        application/json:
+          schema:
+            type: object
+            required: [failedCount, results]
+            properties:
+              failedCount: { type: integer }
+              results:
+                type: array
+                items: { $ref: '#/components/schemas/RowResult' }
     File:
       description: The file, or the part of it that a `Range` header names.
       content:
@@ -1085,7 +1427,7 @@ components:
         email: { type: string }
         displayName: { type: string, nullable: true }
         role: { $ref: '#/components/schemas/Role' }
-        status: { type: string, enum: [invited, active, removed] }
+        status: { type: string, enum: [invited, active, deactivated, removed] }
         isGuest: { type: boolean, description: Outside the workspace's organization. }
 
     WorkspaceBase:
@@ -1110,8 +1452,17 @@ components:
       allOf:
         - $ref: '#/components/schemas/WorkspaceBase'
         - type: object
-          required: [createdBy, createdAt, updatedBy, updatedAt]
+          required: [createdBy, createdAt, updatedBy, updatedAt, integrations]
           properties:
+            integrations:
+              type: array
+              description: The API keys that can appear as `createdBy` or `updatedBy`.
+              items:
+                type: object
+                required: [id, label]
+                properties:
+                  id: { $ref: '#/components/schemas/Id' }
+                  label: { type: string }
             createdBy: { $ref: '#/components/schemas/Id' }
             createdAt: { $ref: '#/components/schemas/Timestamp' }
             updatedBy: { $ref: '#/components/schemas/Id' }
@@ -1611,3 +1962,87 @@ components:
         notifications:
           type: array
           items: { $ref: '#/components/schemas/Notification' }
+
+    IntegrationTable:
+      type: object
+      required: [id, name, rowCount]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        rowCount: { type: integer }
+    IntegrationField:
+      type: object
+      required: [id, name, type, required, options, operators]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        type: { type: string }
+        required: { type: boolean }
+        options: { type: object, additionalProperties: true }
+        operators: { type: array, items: { type: string } }
+    IntegrationRow:
+      type: object
+      required: [id, version, createdAt, updatedAt, updatedBy, values]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        version: { type: integer }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+        updatedBy: { $ref: '#/components/schemas/Id' }
+        values: { $ref: '#/components/schemas/RowValues' }
+    IntegrationAttachment:
+      type: object
+      required: [id, name, mime, bytes, width, height, isUploaded, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        mime: { type: string }
+        bytes: { type: integer }
+        width: { type: integer, nullable: true }
+        height: { type: integer, nullable: true }
+        isUploaded: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    RowValues:
+      type: object
+      description: By field name or id. A list takes choice labels or ids. Null is an empty value.
+      maxProperties: 1000
+      additionalProperties: true
+    RowInput:
+      type: object
+      required: [values]
+      additionalProperties: false
+      properties:
+        values: { $ref: '#/components/schemas/RowValues' }
+    RowUpdate:
+      type: object
+      required: [id, values]
+      additionalProperties: false
+      properties:
+        id: { type: string }
+        values: { $ref: '#/components/schemas/RowValues' }
+    RowChange:
+      type: object
+      required: [id, deletedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deletedAt: { $ref: '#/components/schemas/OptionalTimestamp' }
+        row: { $ref: '#/components/schemas/IntegrationRow' }
+    RowResult:
+      type: object
+      required: [status, id, values]
+      properties:
+        status: { type: string, enum: [created, updated, deleted, failed] }
+        id: { type: string, nullable: true }
+        code: { type: string }
+        reason: { type: string }
+        values:
+          type: object
+          description: By the field name or id that was sent.
+          additionalProperties: { $ref: '#/components/schemas/ValueResult' }
+    ValueResult:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string, enum: [ok, failed, skipped] }
+        code: { type: string }
+        reason: { type: string }

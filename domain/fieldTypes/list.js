@@ -81,7 +81,8 @@ export const listType = {
   isSearchable: false,
 };
 
-function findChoiceIdByLabel({ options }, label) {
+/** Returns the id of the choice with this label, in any case, or undefined. */
+export function findChoiceIdByLabel({ options }, label) {
   return getChoiceIndexes(options).byLabelKey.get(getChoiceLabelKey(label))?.id;
 }
 

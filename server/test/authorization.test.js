@@ -3,8 +3,10 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { parse } from 'yaml';
 import { apiSpecPath } from '../src/http/createApp.js';
+import { createKeyClient } from './support/apiKeys.js';
 import { createWorkspaceFixture } from './support/fixtures.js';
 import { createJpeg } from './support/images.js';
+import { integrationCases } from './support/integrationCases.js';
 import { createRowItem } from './support/items.js';
 import { createOrganizationFixture } from './support/organizations.js';
 import { ORGANIZATION_DOMAIN, createEmail, useTestServer } from './support/testServer.js';
@@ -27,6 +29,19 @@ const callers = {
   otherAdmin: async () => (await createOrganizationFixture(server)).admin,
   deactivatedMember: (fixture) => addDeactivatedOwner(fixture, createEmail()),
   deactivatedGuest: (fixture) => addDeactivatedOwner(fixture, createEmail('partner.example')),
+  apiKey: ({ workspaceId }) => createScopedKey({ workspaceId }),
+};
+
+/** Only the integration API tells these apart. Elsewhere `apiKey` shows that no key is accepted. */
+const restrictedKeys = {
+  readOnlyKey: ({ workspaceId }) => createScopedKey({ workspaceId, isReadOnly: true }),
+  async revokedKey({ workspaceId }) {
+    const client = await createScopedKey({ workspaceId });
+    await (await createAdmin()).delete(`/admin/keys/${client.keyId}`).expect(204);
+    return client;
+  },
+  otherWorkspaceKey: async () => createScopedKey(await createWorkspaceFixture(server)),
+  otherOrganizationKey: async () => createKeyClient(await callers.otherAdmin()),
 };
 
 /** These callers get the other caller's result, unless a case names their own. */
@@ -35,6 +50,9 @@ const equivalentCallers = {
   otherAdmin: 'nonMember',
   deactivatedMember: 'noToken',
   deactivatedGuest: 'nonMember',
+  apiKey: 'noToken',
+  revokedKey: 'noToken',
+  otherOrganizationKey: 'otherWorkspaceKey',
 };
 
 const forEveryone = (outcome) => ({ noToken: outcome, nonMember: outcome, viewer: outcome });
@@ -178,11 +196,16 @@ const cases = {
   },
   listAuditEntries: { expected: forAdmins(200) },
   exportAuditEntries: { expected: forAdmins(200) },
-  listKeyWorkspaces: { expected: forEveryone(401) },
+  getApiDescription: { expected: forEveryone(200) },
+  ...integrationCases,
 };
 
 function createAdmin() {
   return server.createClient(`admin@${ORGANIZATION_DOMAIN}`);
+}
+
+async function createScopedKey({ workspaceId, isReadOnly }) {
+  return createKeyClient(await createAdmin(), { workspaceIds: [workspaceId], isReadOnly });
 }
 
 async function addDeactivatedOwner({ addMember }, email) {
@@ -213,10 +236,12 @@ test('every operation in openapi.yaml has an expected result', () => {
 });
 
 describe.each(operations)('$operationId', ({ operationId, method, path }) => {
-  test.each(Object.keys(callers))('%s gets the expected result', async (callerName) => {
+  const operationCallers = path.startsWith('/v1/') ? { ...callers, ...restrictedKeys } : callers;
+
+  test.each(Object.keys(operationCallers))('%s gets the expected result', async (callerName) => {
     const { expected, getRequest } = cases[operationId];
     const fixture = await createWorkspaceFixture(server);
-    const caller = await callers[callerName](fixture);
+    const caller = await operationCallers[callerName](fixture);
     const { params, query = {}, body, fields } = (await getRequest?.(fixture)) ?? {};
     const filledPath = path.replace(/\{(\w+)\}/g, (placeholder, name) => params[name]);
 

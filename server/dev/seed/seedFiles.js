@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileNames, withStagingDirectory } from '../../src/attachments/storage.js';
-import { authorizeUpload, completeUpload } from '../../src/attachments/upload.js';
+import { authorizeUpload, completeUpload, createMemberUploader } from '../../src/attachments/upload.js';
 import { getSeedId } from './definitions.js';
 import { fileGenerators } from './files/index.js';
 import { writeSeedItems } from './writeSeedItems.js';
@@ -23,7 +23,8 @@ export async function seedAttachments(seeder, workspace) {
 /** Stores a file as an upload does. Its record must be committed. */
 export function uploadSeedFile(context, { user, fields }) {
   return withStagingDirectory(context.config, async (stagingDirectory) => {
-    const upload = await authorizeUpload(context, { session: { user }, fields });
+    const uploader = createMemberUploader({ user });
+    const upload = await authorizeUpload(context, { uploader, fields });
     const content = await fileGenerators[fields.name]();
     await writeFile(path.join(stagingDirectory, fileNames.original), content);
     await completeUpload(context, { upload, stagingDirectory });

@@ -21,15 +21,21 @@ async function ensurePreview(context, { directory, mime }) {
   });
 }
 
+/** An attachment that is unknown or outside the user's workspaces gets not_found. */
+export async function requireMemberAttachment({ database }, { userId, attachmentId }) {
+  const attachment = await findAttachment(database, attachmentId);
+  if (!attachment) throw new ApiError('not_found');
+  await requireMembership(database, { workspaceId: attachment.workspaceId, userId });
+  return attachment;
+}
+
 /**
  * Returns `{directory, name, mime}` for one of the `fileNames` of an attachment. One that is
- * unknown, deleted, not uploaded or outside the user's workspaces gets not_found.
+ * deleted or not uploaded gets not_found.
  */
-export async function prepareDownload(context, { userId, attachmentId, fileName }) {
-  const attachment = await findAttachment(context.database, attachmentId);
-  if (!attachment?.isUploaded) throw new ApiError('not_found');
-  const { workspaceId, objectKey, name, mime, hasThumbnail } = attachment;
-  await requireMembership(context.database, { workspaceId, userId });
+export async function prepareDownload(context, { attachment, fileName }) {
+  const { isUploaded, objectKey, name, mime, hasThumbnail } = attachment;
+  if (!isUploaded) throw new ApiError('not_found');
 
   const directory = getObjectDirectory(context.config, objectKey);
   if (fileName === fileNames.original) return { directory, name, mime };

@@ -1,14 +1,21 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { isUuid, validateItem } from '@fieldstone/domain';
+import { isUuid, limits, validateItem } from '@fieldstone/domain';
 import { ApiError } from '../errors.js';
 import { writeItems } from '../sync/writeItems.js';
 import { requireMembership } from '../workspaces/access.js';
 import { listActiveUserIds, lockWorkspace, takeChangeSequence } from '../workspaces/queries.js';
 import { detectMime } from './detectMime.js';
-import { renderImage, renditionSizes } from './images.js';
+import { isHeifMime, renderImage, renditionSizes } from './images.js';
 import { attachmentStore, findAttachment } from './queries.js';
 import { fileNames, flushDirectory, storeObject } from './storage.js';
+
+/**
+ * @typedef {object} Uploader
+ * @property {object} actor As `writeItems` takes it.
+ * @property {(database: object, workspaceId: string) => Promise<unknown>} requireAccess Rejects
+ *   unless the actor may upload to the workspace.
+ */
 
 // The upload replaces these values with those of the content.
 const unknownContent = { mime: 'application/octet-stream', bytes: 0 };
@@ -26,27 +33,46 @@ const formatAttachment = (attachment) => ({
   workspaceId: attachment.workspaceId,
 });
 
-/** Returns the existing record, or undefined. Throws unless the user may upload its content. */
-async function findOwnAttachment(database, { session, workspaceId, id }) {
-  await requireMembership(database, { workspaceId, userId: session.user.id });
+/** Returns the existing record, or undefined. Throws unless the actor may upload its content. */
+async function findOwnAttachment(database, { uploader, workspaceId, id }) {
+  await uploader.requireAccess(database, workspaceId);
   const attachment = await findAttachment(database, id);
   if (!attachment) return undefined;
   if (attachment.workspaceId !== workspaceId) throw new ApiError('not_found');
-  if (attachment.createdBy !== session.user.id) throw new ApiError('forbidden');
+  if (attachment.createdBy !== uploader.actor.id) throw new ApiError('forbidden');
   return attachment;
 }
 
-async function createAttachment(context, transaction, { session, workspaceId, id, name }) {
-  const actor = { id: session.user.id, sessionId: session.id };
+async function createAttachment(context, transaction, { uploader, workspaceId, id, name }) {
+  const { actor } = uploader;
   const items = [createItem({ id, name })];
   const [result] = await writeItems(context, transaction, { workspaceId, actor, items });
   if (result.status === 'ok') return findAttachment(transaction, id);
   throw new Error(`Attachment ${id} was not created: ${result.code}`);
 }
 
-async function inspectContent(context, { stagingDirectory, name }) {
-  const filePath = path.join(stagingDirectory, fileNames.original);
+/** Replaces a HEIC or AVIF file with a JPEG without metadata. Returns the stored `{name, mime}`. */
+async function convertHeif(context, { filePath, name }) {
   const mime = await detectMime({ filePath, name });
+  if (!isHeifMime(mime)) return { name, mime };
+
+  const size = renditionSizes.original;
+  if (!(await renderImage(context, { filePath, mime, size, outputPath: filePath }))) {
+    throw new ApiError('unsupported_media_type', {
+      message: 'This photo is damaged or too large to open.',
+    });
+  }
+  const stem = name.replace(/\.[a-z0-9]{1,8}$/i, '');
+  const jpegName = `${stem}.jpg`;
+  return {
+    name: jpegName.length > limits.fileNameLength ? 'Photo.jpg' : jpegName,
+    mime: 'image/jpeg',
+  };
+}
+
+async function prepareContent(context, { stagingDirectory, name: uploadedName }) {
+  const filePath = path.join(stagingDirectory, fileNames.original);
+  const { name, mime } = await convertHeif(context, { filePath, name: uploadedName });
   const dimensions = await renderImage(context, {
     filePath,
     mime,
@@ -55,11 +81,11 @@ async function inspectContent(context, { stagingDirectory, name }) {
   });
   const { size: bytes } = await stat(filePath);
   const { width = null, height = null } = dimensions ?? {};
-  return { mime, bytes, width, height, hasThumbnail: dimensions !== null };
+  return { name, mime, bytes, width, height, hasThumbnail: dimensions !== null };
 }
 
 async function commitUpload(context, transaction, { upload, stagingDirectory, content }) {
-  const { session, workspaceId } = upload;
+  const { uploader, workspaceId } = upload;
   await lockWorkspace(transaction, workspaceId);
   // The membership and the record can have changed while the file was streaming.
   const attachment =
@@ -75,7 +101,7 @@ async function commitUpload(context, transaction, { upload, stagingDirectory, co
   const payload = formatAttachment(uploadedAttachment);
   const recipients = {
     userIds: await listActiveUserIds(transaction, workspaceId),
-    exceptSessionId: session.id,
+    exceptSessionId: uploader.actor.sessionId,
   };
   transaction.afterCommit(() =>
     context.realtime.emitToUsers({ ...recipients, event: 'attachment:changed', payload }),
@@ -83,15 +109,24 @@ async function commitUpload(context, transaction, { upload, stagingDirectory, co
   return payload;
 }
 
-/** Checks the multipart `fields` and the user's access. Returns the input of `completeUpload`. */
-export async function authorizeUpload({ database }, { session, fields }) {
+/** @returns {Uploader} For a session. */
+export function createMemberUploader({ id: sessionId, user }) {
+  return {
+    actor: { id: user.id, sessionId },
+    requireAccess: (database, workspaceId) =>
+      requireMembership(database, { workspaceId, userId: user.id }),
+  };
+}
+
+/** Checks the multipart `fields` and the uploader's access. Returns the input of `completeUpload`. */
+export async function authorizeUpload({ database }, { uploader, fields }) {
   const { id, workspaceId, name } = fields;
   if (!isUuid(workspaceId) || validateItem(createItem({ id, name }))) {
     const detail = 'id and workspaceId must be UUIDs that precede file, and name must be valid';
     throw new ApiError('invalid_request', { detail });
   }
-  const attachment = await findOwnAttachment(database, { session, workspaceId, id });
-  return { session, workspaceId, id, name: attachment?.name ?? name, attachment };
+  const attachment = await findOwnAttachment(database, { uploader, workspaceId, id });
+  return { uploader, workspaceId, id, name: attachment?.name ?? name, attachment };
 }
 
 /**
@@ -100,7 +135,7 @@ export async function authorizeUpload({ database }, { session, fields }) {
  */
 export async function completeUpload(context, { upload, stagingDirectory }) {
   if (isFinal(upload.attachment)) return formatAttachment(upload.attachment);
-  const content = await inspectContent(context, { stagingDirectory, name: upload.name });
+  const content = await prepareContent(context, { stagingDirectory, name: upload.name });
   await flushDirectory(stagingDirectory);
   return context.database.runTransaction((transaction) =>
     commitUpload(context, transaction, { upload, stagingDirectory, content }),

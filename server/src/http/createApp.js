@@ -14,7 +14,7 @@ import { createAuditRoutes } from '../audit/routes.js';
 import { createSessionGuard } from '../auth/sessionGuard.js';
 import { createSessionRoutes, createSignInRoutes } from '../auth/routes.js';
 import { createApiKeyGuard } from '../integration/apiKeyGuard.js';
-import { createIntegrationRoutes } from '../integration/routes.js';
+import { createIntegrationRoutes, createIntegrationUploadRoutes } from '../integration/routes.js';
 import { createJoinRoutes, createMemberRoutes } from '../members/routes.js';
 import { createNotificationRoutes } from '../notifications/routes.js';
 import { createSsoAdminRoutes, createSsoSignInRoutes } from '../sso/routes.js';
@@ -30,6 +30,11 @@ export const apiSpecPath = fileURLToPath(new URL('../../openapi.yaml', import.me
 function disableCaching(request, response, next) {
   response.set('Cache-Control', 'no-store');
   next();
+}
+
+function sendApiSpec(request, response) {
+  // The installation's path may contain a hidden directory.
+  response.sendFile(apiSpecPath, { dotfiles: 'allow', cacheControl: false });
 }
 
 export function createApp(context, { validateResponses }) {
@@ -56,11 +61,13 @@ export function createApp(context, { validateResponses }) {
   app.use('/sync/push', requireSession, express.json({ limit: limits.pushBytes }));
   app.use('/admin', requireSession, requireAdmin);
   app.use('/v1', createApiKeyGuard(context), express.json({ limit: limits.pushBytes }));
+  app.use(createIntegrationUploadRoutes(context));
   app.use(express.json());
   app.use(
     OpenApiValidator.middleware({ apiSpec: apiSpecPath, validateResponses, fileUploader: false }),
   );
 
+  app.get('/openapi.yaml', sendApiSpec);
   app.use(createHealthRoutes(context));
   app.use(createSignInRoutes(context));
   app.use(createSsoSignInRoutes(context));

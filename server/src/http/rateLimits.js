@@ -15,6 +15,7 @@ export const defaultRateLimits = {
   invitationsPerUser: { points: 500, duration: HOUR },
   messagesPerUser: { points: 300, duration: MINUTE },
   requestsPerApiKey: { points: 1200, duration: MINUTE },
+  writtenRowsPerApiKey: { points: 300_000, duration: MINUTE },
 };
 
 function describeDelay(seconds) {

@@ -1,3 +1,4 @@
+import { listIntegrations } from '../integration/queries.js';
 import { countChangedRows } from '../tables/queries.js';
 import { requireMembership } from '../workspaces/access.js';
 import { formatCursor, parseCursor } from './cursor.js';
@@ -57,7 +58,10 @@ export function pullChanges({ database }, { userId, workspaceId, cursor }) {
       remainingRowCount: hasMore
         ? await countChangedRows(snapshot, { workspaceId, since: until })
         : 0,
-      workspace: formatWorkspace(workspace),
+      workspace: {
+        ...formatWorkspace(workspace),
+        integrations: await listIntegrations(snapshot, workspaceId),
+      },
       ...(await readSources(snapshot, structureSources, range)),
       ...(await readSources(snapshot, pagedSources, { ...range, until })),
     };
