@@ -90,10 +90,10 @@ export function updateUser(context, admin, { userId, ...changes }) {
 
     // The device then lists its workspaces, which also refreshes its copy of the user.
     announceAccessChange(context, transaction, { userIds: [userId] });
-    // This locks the user's workspaces, so a write that is under way ends before a deactivation.
-    if (isActive !== user.isActive) await publishMemberProfile(context, transaction, userId);
     if (isActive && !user.isActive) await activateUser(transaction, { admin, user });
     if (isAdmin !== user.isAdmin) await changeAdminRole(transaction, { admin, user, isAdmin });
     if (!isActive && user.isActive) await deactivateUser(context, transaction, { admin, user });
+    // This locks the user's workspaces, so a write that is under way ends before a deactivation.
+    if (isActive !== user.isActive) await publishMemberProfile(context, transaction, userId);
   });
 }
