@@ -1,3 +1,5 @@
+import { limits } from './limits.js';
+
 /**
  * Why an item or a value was refused. `code` is part of the sync protocol; `reason` is user text.
  *
@@ -14,6 +16,12 @@ export const failures = Object.freeze({
   notFound: { code: 'not_found', reason: 'This is no longer in the workspace' },
   duplicateId: { code: 'invalid_item', reason: 'This was already created' },
   internalError: { code: 'internal_error', reason: 'The server couldn’t save this change' },
+  tooManyTables: createInvalidItemFailure(
+    `A workspace can have at most ${limits.tablesPerWorkspace} tables`,
+  ),
+  tooManyFields: createInvalidItemFailure(
+    `A table can have at most ${limits.fieldsPerTable} fields`,
+  ),
   required: { code: 'invalid_value', reason: 'This field is required' },
 });
 

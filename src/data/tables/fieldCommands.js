@@ -1,7 +1,6 @@
 import {
   areValuesEqual,
   createConversion,
-  createInvalidItemFailure,
   failures,
   limits,
   requiresConversion,
@@ -12,10 +11,6 @@ import { getStructureRecord, listStructureRecords } from '../../database/structu
 import { CommandError, throwIfFailure } from '../runtime/CommandError.js';
 import { writeItems } from '../runtime/writeItems.js';
 import { createReorderItems, getNextPosition } from './positions.js';
-
-const tooManyFields = createInvalidItemFailure(
-  `A table can have at most ${limits.fieldsPerTable} fields`,
-);
 
 export function createFieldItem(session, field) {
   const { tableId, name, type, required = false, options = {}, position } = field;
@@ -28,7 +23,7 @@ export async function createField(session, { workspaceId, ...field }) {
   let item;
   await writeItems(session, workspaceId, async (transaction) => {
     const fields = await listStructureRecords(transaction, 'field', field.tableId);
-    if (fields.length >= limits.fieldsPerTable) throw new CommandError(tooManyFields);
+    if (fields.length >= limits.fieldsPerTable) throw new CommandError(failures.tooManyFields);
     item = createFieldItem(session, { ...field, position: getNextPosition(fields) });
     return [item];
   });

@@ -1,4 +1,4 @@
-import { createInvalidItemFailure, limits } from '@fieldstone/domain';
+import { failures, limits } from '@fieldstone/domain';
 
 import { listStructureRecords } from '../../database/structure.js';
 import { CommandError } from '../runtime/CommandError.js';
@@ -7,9 +7,6 @@ import { createFieldItem } from './fieldCommands.js';
 import { createReorderItems, getNextPosition } from './positions.js';
 
 const defaultFields = [{ name: 'Name', type: 'text', required: true }];
-const tooManyTables = createInvalidItemFailure(
-  `A workspace can have at most ${limits.tablesPerWorkspace} tables`,
-);
 
 /**
  * @param {{ name: string, type: string, required?: boolean, options?: object }[]} [parameters.fields]
@@ -22,7 +19,7 @@ export async function createTable(session, { workspaceId, name, fields = default
   );
   await writeItems(session, workspaceId, async (transaction) => {
     const tables = await listStructureRecords(transaction, 'table', workspaceId);
-    if (tables.length >= limits.tablesPerWorkspace) throw new CommandError(tooManyTables);
+    if (tables.length >= limits.tablesPerWorkspace) throw new CommandError(failures.tooManyTables);
     const data = { name: name.trim(), position: getNextPosition(tables) };
     return [{ type: 'table.create', id: tableId, data }, ...fieldItems];
   });

@@ -1,4 +1,4 @@
-import { limits } from '@fieldstone/domain';
+import { failures, limits } from '@fieldstone/domain';
 import { useState } from 'react';
 
 import { TableNameSheet } from '../../components/tables/TableNameSheet.js';
@@ -39,7 +39,7 @@ export function Designer({ workspace, initialSelection }) {
 
   function openNewField() {
     if (fields?.length >= limits.fieldsPerTable) {
-      showToast(`A table can have at most ${limits.fieldsPerTable} fields`, { tone: 'error' });
+      showToast(failures.tooManyFields.reason, { tone: 'error' });
     } else {
       openField(newFieldId);
     }

@@ -1,6 +1,5 @@
 import {
   applyRecordUpdate,
-  createInvalidItemFailure,
   failures,
   limits,
   requiresConversion,
@@ -10,16 +9,12 @@ import { describeFieldChanges } from '../../audit/describeFieldChanges.js';
 import { convertFieldValues } from '../../tables/convertFieldValues.js';
 import { adjustTableCount, getTableFailure } from './table.js';
 
-const tooManyFields = createInvalidItemFailure(
-  `A table can have at most ${limits.fieldsPerTable} fields`,
-);
-
 function addReferences(references, { id }) {
   references.fields.add(id);
 }
 
 function getCapacityFailure(table) {
-  return table.fieldCount >= limits.fieldsPerTable ? tooManyFields : null;
+  return table.fieldCount >= limits.fieldsPerTable ? failures.tooManyFields : null;
 }
 
 function createField(batch, { id, data }) {

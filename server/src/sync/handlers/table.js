@@ -1,8 +1,4 @@
-import { createInvalidItemFailure, failures, limits } from '@fieldstone/domain';
-
-const tooManyTables = createInvalidItemFailure(
-  `A workspace can have at most ${limits.tablesPerWorkspace} tables`,
-);
+import { failures, limits } from '@fieldstone/domain';
 
 /** Returns the failure for a write to `table` or to anything in it, or null. */
 export function getTableFailure(table) {
@@ -29,7 +25,7 @@ function addReferences(references, { type, id, data }) {
 
 function createTable(batch, { id, data }) {
   if (batch.tables.isIdTaken(id)) return failures.duplicateId;
-  if (isWorkspaceFull(batch)) return tooManyTables;
+  if (isWorkspaceFull(batch)) return failures.tooManyTables;
   // The group field is created after its table, so an existing field belongs to another table.
   if (batch.fields.isIdTaken(data.groupFieldId)) return failures.notFound;
   batch.tables.create({ groupFieldId: null, ...data, id, fieldCount: 0, rowCount: 0 });
@@ -65,7 +61,7 @@ function restoreTable(batch, { id }) {
   const table = batch.tables.get(id);
   if (!table) return failures.notFound;
   if (!table.deletedAt) return null;
-  if (isWorkspaceFull(batch)) return tooManyTables;
+  if (isWorkspaceFull(batch)) return failures.tooManyTables;
   batch.tables.update(table, { deletedAt: null });
   batch.auditChange('table.restore', table);
   return null;
