@@ -3,6 +3,7 @@ import { createSocket } from '../../api/createSocket.js';
 import { openDatabase } from '../../database/openDatabase.js';
 import { serverTimeReceived } from '../../store/accountSlice.js';
 import { syncRequested } from '../../store/syncSlice.js';
+import { createFileSync } from '../../sync/files/createFileSync.js';
 import { startSync } from '../../sync/startSync.js';
 
 /**
@@ -15,6 +16,7 @@ import { startSync } from '../../sync/startSync.js';
  * @property {Awaited<ReturnType<typeof openDatabase>>} database
  * @property {ReturnType<typeof createApi>} api Replaced when the user signs in again.
  * @property {import('socket.io-client').Socket} socket Replaced together with `api`.
+ * @property {ReturnType<typeof createFileSync>} files
  * @property {object} adapters
  * @property {(action: object) => void} dispatch
  * @property {() => string} createId
@@ -52,13 +54,15 @@ export async function openSession({ identity, adapters, appStore, timing, onSess
       });
       session.api = api;
       session.socket = createSocket({ serverUrl, token });
+      if (token) session.files.start(token);
       if (token) stopSync = startSync({ session, adapters, runSaga, timing });
     },
 
     async disconnect() {
-      await stopSync?.();
+      await Promise.all([stopSync?.(), session.files.stop()]);
       stopSync = null;
     },
   };
+  session.files = createFileSync(session, { runSaga, timing });
   return session;
 }
