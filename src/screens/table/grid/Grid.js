@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { PixelRatio, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles, useLayout, useTheme } from '../../../theme/index.js';
 import { useStableCallback } from '../useStableCallback.js';
 import { GridFooter } from './GridFooter.js';
 import { GridHeader } from './GridHeader.js';
-import { getRowHeight, rowsPerSection } from './gridLayout.js';
+import { getRowHeight, getRowsPerSection } from './gridLayout.js';
 import { FrozenRow, ScrollingRow } from './GridRow.js';
 import { ResizeGuide } from './ResizeHandle.js';
 import { SectionPager } from './SectionPager.js';
@@ -52,10 +52,12 @@ export function Grid({
   const guideX = useSharedValue(null);
 
   const rowHeight = getRowHeight(fontScale);
+  const rowsPerSection = getRowsPerSection(rowHeight, PixelRatio.get());
   const { rowCount } = rowWindow;
   const { scrollRef, firstIndex, sectionRowCount, scrollToIndex } = useRowScroll({
     rowCount,
     rowHeight,
+    rowsPerSection,
     scrollResetKey,
     addedRow,
     isScreenFocused,
@@ -155,7 +157,7 @@ export function Grid({
       </View>
       {!isShort && <GridFooter {...bandProps} summary={summary} height={rowHeight - spacing.sm} />}
       {rowCount > rowsPerSection && (
-        <SectionPager firstIndex={firstIndex} rowCount={rowCount} onChange={scrollToIndex} />
+        <SectionPager {...{ firstIndex, rowCount, rowsPerSection }} onChange={scrollToIndex} />
       )}
       <ResizeGuide guideX={guideX} />
     </View>

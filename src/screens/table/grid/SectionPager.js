@@ -2,10 +2,9 @@ import { View } from 'react-native';
 
 import { AppText, IconButton } from '../../../components/ui/index.js';
 import { createStyles } from '../../../theme/index.js';
-import { rowsPerSection } from './gridLayout.js';
 
 /** Steps through a table that has more rows than one scroll view can hold. */
-export function SectionPager({ firstIndex, rowCount, onChange }) {
+export function SectionPager({ firstIndex, rowCount, rowsPerSection, onChange }) {
   const styles = useStyles();
   const endIndex = Math.min(firstIndex + rowsPerSection, rowCount);
   return (

@@ -2,11 +2,10 @@
 
 export const columnWidthLimits = { minimum: 72, maximum: 640, step: 40 };
 
-/**
- * The most rows in one scroll view. Layout uses 32-bit floats, which cannot address single pixels
- * in a taller one.
- */
-export const rowsPerSection = 100_000;
+// Android keeps a view's measured height in 24 bits, and 32-bit floats skip pixels beyond that.
+const maximumPixelHeight = 2 ** 24 - 1;
+const maximumSectionLength = 100_000;
+const sectionLengthStep = 10_000;
 
 const baseRowHeight = 46;
 const lineHeight = 22;
@@ -34,6 +33,12 @@ export function clamp(value, minimum, maximum) {
 
 export function getRowHeight(fontScale) {
   return Math.round(baseRowHeight + lineHeight * Math.max(0, fontScale - 1));
+}
+
+/** Returns the most rows that one scroll view can hold on a display with `pixelRatio`. */
+export function getRowsPerSection(rowHeight, pixelRatio) {
+  const stepCount = Math.floor(maximumPixelHeight / (rowHeight * pixelRatio * sectionLengthStep));
+  return Math.min(stepCount * sectionLengthStep, maximumSectionLength);
 }
 
 function getDefaultWidth(field) {

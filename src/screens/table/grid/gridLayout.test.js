@@ -1,4 +1,9 @@
-import { getColumnLayout, getMountedRowIndexes } from './gridLayout.js';
+import {
+  getColumnLayout,
+  getMountedRowIndexes,
+  getRowHeight,
+  getRowsPerSection,
+} from './gridLayout.js';
 
 const fields = ['a', 'b', 'c'].map((id) => ({ id, name: id, type: 'text', options: {} }));
 
@@ -46,3 +51,14 @@ test('the last rows are mounted when the list has shrunk under the scroll offset
 
   expect(getMountedRowIndexes({ ...viewport, rowCount: 5 })).toEqual([3, 4]);
 });
+
+test.each([
+  { fontScale: 1, pixelRatio: 3, expectedCount: 100_000 },
+  { fontScale: 1, pixelRatio: 4, expectedCount: 90_000 },
+  { fontScale: 2, pixelRatio: 3, expectedCount: 80_000 },
+])(
+  'a section stays under 2^24 pixels at font scale $fontScale and pixel ratio $pixelRatio',
+  ({ fontScale, pixelRatio, expectedCount }) => {
+    expect(getRowsPerSection(getRowHeight(fontScale), pixelRatio)).toBe(expectedCount);
+  },
+);

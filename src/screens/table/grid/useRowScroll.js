@@ -1,14 +1,19 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { rowsPerSection } from './gridLayout.js';
-
 /**
  * Decides which section of the rows the scroll view holds, and scrolls it: to the top when
  * `scrollResetKey` or the section changes, and to `addedRow` (see `useAddedRow`) when it appears.
  * A row added while Row detail covers the screen waits for `isScreenFocused`, because a covered
  * scroll view may be detached.
  */
-export function useRowScroll({ rowCount, rowHeight, scrollResetKey, addedRow, isScreenFocused }) {
+export function useRowScroll({
+  rowCount,
+  rowHeight,
+  rowsPerSection,
+  scrollResetKey,
+  addedRow,
+  isScreenFocused,
+}) {
   const scrollRef = useRef(null);
   const [target, setTarget] = useState({ scrollResetKey, addedRow, index: 0 });
 
@@ -25,7 +30,7 @@ export function useRowScroll({ rowCount, rowHeight, scrollResetKey, addedRow, is
     // One row of context stays above the target. The scroll view stops at its end.
     const y = Math.max(0, (target.index % rowsPerSection) - 1) * rowHeight;
     scrollRef.current.scrollTo({ y, animated: false });
-  }, [target, rowHeight]);
+  }, [target, rowHeight, rowsPerSection]);
 
   return {
     scrollRef,
