@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -46,6 +46,18 @@ test('a screen reader reaches "Move to" as an action of the card', async () => {
 
   expect(card).toHaveProp('accessibilityActions', [{ name: 'move', label: 'Move to' }]);
   expect(await screen.findByRole('radio', { name: 'Open' })).toBeChecked();
+});
+
+test('the drag gesture is disabled only while empty space is touched', async () => {
+  await openBoard(server, await createVisitsFixture(server));
+  const column = screen.getByTestId('column-Done');
+  const isGestureEnabled = () => getByGestureTestId('card-drag').config.enabled;
+
+  fireEvent(column, 'touchStart', { nativeEvent: {} });
+  await waitFor(() => expect(isGestureEnabled()).toBe(false));
+
+  fireEvent(column, 'touchCancel');
+  await waitFor(() => expect(isGestureEnabled()).toBe(true));
 });
 
 test('Undo returns a moved card', async () => {

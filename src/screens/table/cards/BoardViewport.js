@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { useMembers } from '../../../data/members/memberHooks.js';
+import { useAuthors } from '../../../data/members/memberHooks.js';
 import { createStyles } from '../../../theme/index.js';
 import { useStableCallback } from '../useStableCallback.js';
 import { BoardColumn } from './BoardColumn.js';
@@ -32,10 +32,10 @@ export function BoardViewport({
   const styles = useStyles();
   const { workspaceId } = query;
   const groupFieldId = groupField.id;
-  const { data: members } = useMembers(workspaceId);
-  const membersByUserId = useMemo(
-    () => new Map(members?.map((member) => [member.userId, member])),
-    [members],
+  const { data: authors } = useAuthors(workspaceId);
+  const authorsByUserId = useMemo(
+    () => new Map(authors?.map((author) => [author.userId, author])),
+    [authors],
   );
   const [sheetCard, setSheetCard] = useState(null);
   const openRow = useStableCallback(onOpenRow);
@@ -48,7 +48,7 @@ export function BoardViewport({
     return index in columns && columns[index].choiceId !== row.values[groupFieldId];
   }
 
-  const { card, gesture, boardProps, recordPress, translation } = useCardDrag({
+  const { card, gesture, boardProps, recordCardTouch, recordPress, translation } = useCardDrag({
     isEnabled: canWrite,
     layout,
     scroll,
@@ -62,10 +62,11 @@ export function BoardViewport({
     (row) => (
       <RowCard
         {...{ row, fields, groupFieldId }}
-        editor={membersByUserId.get(row.updatedBy)}
+        editor={authorsByUserId.get(row.updatedBy)}
         isSelected={row.id === selectedRowId}
         isDimmed={row.id === liftedRowId || row === movedRow}
         onOpen={openRow}
+        onTouchStart={recordCardTouch}
         onPressIn={recordPress}
         onRequestMove={canWrite ? setSheetCard : undefined}
       />
@@ -73,12 +74,13 @@ export function BoardViewport({
     [
       fields,
       groupFieldId,
-      membersByUserId,
+      authorsByUserId,
       selectedRowId,
       liftedRowId,
       movedRow,
       canWrite,
       openRow,
+      recordCardTouch,
       recordPress,
     ],
   );
@@ -123,7 +125,7 @@ export function BoardViewport({
         {card && (
           <LiftedCard
             {...{ card, translation, fields, groupFieldId }}
-            editor={membersByUserId.get(card.row.updatedBy)}
+            editor={authorsByUserId.get(card.row.updatedBy)}
           />
         )}
         <MoveCardSheet

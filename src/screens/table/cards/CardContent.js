@@ -53,7 +53,7 @@ function FileCount({ count }) {
   );
 }
 
-/** `summary` comes from `useCardSummary`. `editor` is the member who last changed the row. */
+/** `summary` comes from `useCardSummary`. `editor` is the author who last changed the row. */
 export function CardContent({ summary, editor, hasMoveButton }) {
   const styles = useStyles();
   const { title, details, choices, date, fileCount, commentCount, syncState } = summary;

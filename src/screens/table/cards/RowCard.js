@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton, Touchable } from '../../../components/ui/index.js';
 import { describeCommentCount } from '../../../components/values/CommentCount.js';
 import { syncStateLabels } from '../../../components/values/SyncMark.js';
+import { getMemberName } from '../../../data/members/memberQueries.js';
 import { createStyles } from '../../../theme/index.js';
 import { CardContent } from './CardContent.js';
 import { coverSpace } from './CardCover.js';
@@ -15,13 +16,14 @@ const moveActions = [{ name: 'move', label: 'Move to' }];
 // The board's gesture handles the long press. A handler here keeps its release from being a press.
 const longPressProps = { delayLongPress: liftDelay - 50, onLongPress: () => {} };
 
-function describeCard({ details, choices, date, commentCount, syncState }) {
+function describeCard({ details, choices, date, commentCount, syncState }, editor) {
   return [
     syncStateLabels[syncState],
     ...details.map(({ field, text }) => `${field.name}: ${text}`),
     ...choices.map(({ label }) => label),
     date,
     describeCommentCount(commentCount),
+    editor && `Last edited by ${getMemberName(editor)}`,
   ]
     .filter(Boolean)
     .join(', ');
@@ -36,6 +38,7 @@ export const RowCard = memo(function RowCard({
   isSelected,
   isDimmed,
   onOpen,
+  onTouchStart,
   onPressIn,
   onRequestMove,
 }) {
@@ -49,6 +52,7 @@ export const RowCard = memo(function RowCard({
     ...longPressProps,
     accessibilityActions: moveActions,
     onAccessibilityAction: requestMove,
+    onTouchStart,
     onPressIn: () => onPressIn({ row, title }, ref.current),
   };
 
@@ -58,7 +62,7 @@ export const RowCard = memo(function RowCard({
         {...moveProps}
         feedback="scale"
         accessibilityLabel={title}
-        accessibilityHint={describeCard(summary)}
+        accessibilityHint={describeCard(summary, editor)}
         aria-selected={isSelected || undefined}
         onPress={() => onOpen(row.id)}
         style={[styles.card, isSelected && styles.selected]}

@@ -14,6 +14,7 @@ import { useStableCallback } from '../useStableCallback.js';
 import { getColumnIndexAt, getColumnOffset } from './boardLayout.js';
 import { useEdgeScroll } from './useEdgeScroll.js';
 import { usePressedCard } from './usePressedCard.js';
+import { useTouchOutsideCards } from './useTouchOutsideCards.js';
 
 export const liftDelay = 300;
 
@@ -33,6 +34,7 @@ export function useCardDrag({ isEnabled, layout, scroll, isMove, onDrop }) {
   const isAnimated = !useReducedMotion();
   const { scrollRef, scrollOffset } = scroll;
   const { boardProps, recordPress, takePressedCard } = usePressedCard();
+  const { isTouchOutsideCards, touchProps, recordCardTouch } = useTouchOutsideCards();
   const [card, setCard] = useState(null);
   // The gesture can end before the lift has rendered.
   const heldCardRef = useRef(null);
@@ -41,6 +43,8 @@ export function useCardDrag({ isEnabled, layout, scroll, isMove, onDrop }) {
   const translationX = useSharedValue(0);
   const translationY = useSharedValue(0);
   const isHeld = card !== null && !card.isReleased;
+  // An active gesture takes the touch from the scroll views and buttons, even with no card to lift.
+  const isGestureEnabled = isEnabled && (isHeld || !isTouchOutsideCards);
 
   useEdgeScroll({ isActive: isHeld, isAnimated, layout, scroll, pointer, startPoint });
 
@@ -98,7 +102,7 @@ export function useCardDrag({ isEnabled, layout, scroll, isMove, onDrop }) {
     () =>
       Gesture.Pan()
         .withTestId('card-drag')
-        .enabled(isEnabled)
+        .enabled(isGestureEnabled)
         .activateAfterLongPress(liftDelay)
         // A slow press on a button of the column headers must stay a press.
         .hitSlop({ top: -sizes.control })
@@ -119,7 +123,7 @@ export function useCardDrag({ isEnabled, layout, scroll, isMove, onDrop }) {
           scheduleOnRN(releaseCard, isCompleted ? index : -1);
         }),
     [
-      isEnabled,
+      isGestureEnabled,
       layout,
       sizes,
       scrollOffset,
@@ -135,7 +139,8 @@ export function useCardDrag({ isEnabled, layout, scroll, isMove, onDrop }) {
   return {
     card,
     gesture,
-    boardProps,
+    boardProps: { ...boardProps, ...touchProps },
+    recordCardTouch,
     recordPress,
     translation: { x: translationX, y: translationY },
   };
