@@ -7,12 +7,15 @@ import { createVisitsFixture } from '../support/createVisitsFixture.js';
 import { expect, test } from './support/fixtures.js';
 import { openBoard } from './support/openBoard.js';
 
-/** Sends real touch events, which the browser may turn into a scroll. */
+/** Returns a function that sends real touch events, which the browser may turn into a scroll. */
+async function createTouchSender(page) {
+  const session = await page.context().newCDPSession(page);
+  return (type, touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+}
+
 async function swipeLeft(page, locator) {
   const { x, y, width } = await locator.boundingBox();
-  const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const sendTouch = await createTouchSender(page);
   const getPoints = (distance) => [{ x: x + width - 60 - distance, y: y + 50 }];
   // The events are queued together, so a slow machine cannot turn the swipe into a long press.
   await Promise.all([
@@ -33,6 +36,23 @@ test('a swipe scrolls the board and moves no card', async ({ server, openDevice 
   await expect(board.liftedCard).toHaveCount(0);
   await expect(board.getCardIn('Open', 'North depot')).toBeAttached();
   expect(await fixture.getServerRow()).toMatchObject({ Status: 'open' });
+});
+
+test('a card is dragged by touch', async ({ server, openDevice }) => {
+  const fixture = await createVisitsFixture(server);
+  const board = await openBoard(openDevice, fixture, { hasTouch: true });
+  const card = await board.getCard('North depot').boundingBox();
+  const column = await board.getColumn('Done').boundingBox();
+  const sendTouch = await createTouchSender(board.page);
+  const y = card.y + 50;
+
+  await sendTouch('touchStart', [{ x: card.x + 40, y }]);
+  await board.liftedCard.waitFor();
+  for (const x of [card.x + 80, column.x, column.x + 80]) await sendTouch('touchMove', [{ x, y }]);
+  await board.getColumn('Done').getByTestId('drop-placeholder').waitFor();
+  await sendTouch('touchEnd', []);
+
+  await expect.poll(fixture.getServerRow).toMatchObject({ Status: 'done' });
 });
 
 test('the edge scrolls to a distant column, and the drag outlives its unmounted source', async ({
