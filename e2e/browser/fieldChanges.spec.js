@@ -125,6 +125,26 @@ test('the rows of a removed choice are cleared on request', async ({ server, ope
   await pollValues(fixture, 'Status').toEqual(['done', null, null]);
 });
 
+test('a choice removed offline is replaced in rows that the device has not pulled', async ({
+  server,
+  openDevice,
+}) => {
+  const fixture = await createOwnedTable(server, { ...statusTable, rows: [{ Status: 'done' }] });
+  const device = await openDevice();
+  await openDesigner(device, fixture, 'Status');
+  await device.setAirplaneMode(true);
+  await fixture.owner.createRow(fixture.table, { Status: 'stuck' });
+
+  await chooseAction(device.page, 'choice Stuck', 'Remove choice');
+  await getButton(device.page, 'Save field').click();
+  await device.page.getByRole('combobox', { name: 'Move Stuck to' }).click();
+  await device.page.getByRole('radio', { name: 'Open' }).click();
+  await getButton(device.page, 'Remove and save').click();
+  await device.setAirplaneMode(false);
+
+  await pollValues(fixture, 'Status').toEqual(['done', 'open']);
+});
+
 test('a used choice is not removed without an answer', async ({ server, openDevice }) => {
   const fixture = await createOwnedTable(server, statusTable);
   const device = await openDevice();

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { useToast } from '../../../components/ui/index.js';
 import { getErrorMessage } from '../../../data/runtime/CommandError.js';
 import { useCommand } from '../../../data/runtime/useCommand.js';
+import { useConnection } from '../../../data/sync/syncHooks.js';
 import { createField, updateField } from '../../../data/tables/fieldCommands.js';
 import { requiresReview } from '../review/changeReview.js';
 
@@ -19,7 +20,7 @@ export function useFieldSave({ workspace, table, field, form, usageQuery, onSave
   const [isReviewing, setIsReviewing] = useState(false);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
-  const { isDownloading } = workspace;
+  const mayLackRows = useConnection() !== 'online' || workspace.isDownloading;
   const definition = { type: form.values.type, options: form.values.options };
 
   async function writeField(replacementIds) {
@@ -46,7 +47,7 @@ export function useFieldSave({ workspace, table, field, form, usageQuery, onSave
 
     setIsSaving(true);
     const { data: usage, error } = await usageQuery.refetch();
-    if (!error && !requiresReview({ field, definition, usage, isDownloading })) return writeField();
+    if (!error && !requiresReview({ field, definition, usage, mayLackRows })) return writeField();
     setErrorMessage(error && getErrorMessage(error));
     setIsReviewing(!error);
     setIsSaving(false);
@@ -57,7 +58,7 @@ export function useFieldSave({ workspace, table, field, form, usageQuery, onSave
     field,
     definition,
     usage: usageQuery.data,
-    isDownloading,
+    mayLackRows,
     isSaving,
     onConfirm: writeField,
     onDismiss: () => setIsReviewing(false),

@@ -25,7 +25,9 @@ export function ReplacementPicker({ choice, rowCount, choices, value, error, onC
     <View style={styles.picker}>
       <View style={styles.heading}>
         <Pill label={choice.label} color={choice.color} />
-        <AppText variant="itemTitle">is in {formatCount(rowCount, 'row')}</AppText>
+        <AppText variant="itemTitle">
+          {rowCount > 0 ? `is in ${formatCount(rowCount, 'row')}` : 'may be in other rows'}
+        </AppText>
       </View>
       {canClear && choices.length > 0 && (
         <SegmentedControl

@@ -17,7 +17,7 @@ export function ReviewSheet({
   field,
   definition,
   usage,
-  isDownloading,
+  mayLackRows,
   isSaving,
   onConfirm,
   onDismiss,
@@ -26,13 +26,16 @@ export function ReviewSheet({
   const { choices } = definition.options;
   const [answers, setAnswers] = useState({});
   const [hasTriedToConfirm, setHasTriedToConfirm] = useState(false);
-  const removals = listRemovedChoicesInUse(field, definition, usage);
+  const removals = listRemovedChoicesInUse(field, definition, usage, { mayLackRows });
   const replacementIds = Object.fromEntries(
     removals.map(({ choice }) => [
       choice.id,
       choice.id in answers ? answers[choice.id] : getDefaultReplacementId(choice, choices),
     ]),
   );
+  const removalTitle = removals.some(({ rowCount }) => rowCount > 0)
+    ? 'Remove a choice that’s in use?'
+    : 'Remove a choice that may be in use?';
   const changesType = isTypeChange(field, definition);
   const preview = useConversionPreview({
     field,
@@ -49,7 +52,7 @@ export function ReviewSheet({
     <Sheet
       size="small"
       contentStyle={styles.content}
-      title={changesType ? `Convert “${field.name}”?` : 'Remove a choice that’s in use?'}
+      title={changesType ? `Convert “${field.name}”?` : removalTitle}
       subtitle={
         changesType
           ? `${describeType(field)} → ${describeType(definition)}`
@@ -68,10 +71,10 @@ export function ReviewSheet({
         </>
       }
     >
-      {isDownloading && (
+      {mayLackRows && (
         <Banner
           tone="warning"
-          message="This workspace is still downloading. Rows that haven’t arrived aren’t counted here, but they change too."
+          message="This device isn’t up to date. Rows that haven’t arrived yet aren’t counted here, but they change too."
         />
       )}
       {removals.map(({ choice, rowCount }) => (

@@ -8,18 +8,21 @@ export function isTypeChange(field, { type, options }) {
   return requiresConversion(field, { type, options: { ...options, choices } });
 }
 
-/** Returns `{ choice, rowCount }` for each choice in use that a field loses while it stays a list. */
-export function listRemovedChoicesInUse(field, definition, usage) {
+/**
+ * Returns `{ choice, rowCount }` for each choice in use that a field loses while it stays a list.
+ * With `mayLackRows`, a choice that no row on this device has may be in use too.
+ */
+export function listRemovedChoicesInUse(field, definition, usage, { mayLackRows } = {}) {
   if (definition.type !== field.type) return [];
   return listRemovedChoices(field, definition)
-    .map((choice) => ({ choice, rowCount: usage.rowCountsByChoiceId[choice.id] }))
-    .filter(({ rowCount }) => rowCount > 0);
+    .map((choice) => ({ choice, rowCount: usage.rowCountsByChoiceId[choice.id] ?? 0 }))
+    .filter(({ rowCount }) => rowCount > 0 || mayLackRows);
 }
 
 /** Returns true when saving would change values, or could change ones not downloaded yet. */
-export function requiresReview({ field, definition, usage, isDownloading }) {
+export function requiresReview({ field, definition, usage, mayLackRows }) {
   if (!requiresConversion(field, definition)) return false;
-  if (isDownloading) return true;
+  if (mayLackRows) return true;
   if (isTypeChange(field, definition)) return usage.valueCount > 0;
   return listRemovedChoicesInUse(field, definition, usage).length > 0;
 }

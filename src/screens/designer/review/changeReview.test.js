@@ -24,6 +24,6 @@ test('a field without values changes type without a review', () => {
 });
 
 test('a type change is reviewed while rows may still be downloading', () => {
-  const change = { field: list, definition: date, usage: emptyUsage, isDownloading: true };
+  const change = { field: list, definition: date, usage: emptyUsage, mayLackRows: true };
   expect(requiresReview(change)).toBe(true);
 });
