@@ -1,4 +1,4 @@
-import { areValuesEqual, convertValue, validateValue } from '@fieldstone/domain';
+import { areValuesEqual, convertValue, isEmptyValue, validateValue } from '@fieldstone/domain';
 
 import { getRows } from '../../database/rows.js';
 import { CommandError } from '../runtime/CommandError.js';
@@ -6,12 +6,27 @@ import { listFields } from '../tables/tableQueries.js';
 import { createRows, updateRows } from './rowCommands.js';
 import { getRowViews } from './rowView.js';
 
-/** Creates a copy of each row of one table, and resolves to the ids of the copies. */
+/**
+ * Creates a copy of each row of one table. A value that the server would refuse now, such as a
+ * number outside a range that was narrowed later, is omitted from its copy.
+ *
+ * @returns {Promise<{ copyIds: string[], omittedFields: object[] }>}
+ */
 export async function duplicateRows(session, { workspaceId, tableId, rowIds }) {
-  const rowViews = await session.database.read(async (reader) =>
-    getRowViews(reader, rowIds, await listFields(reader, tableId)),
-  );
-  return createRows(session, { workspaceId, tableId, rows: rowViews.map((row) => row.values) });
+  const fields = await session.database.read((reader) => listFields(reader, tableId));
+  const rowViews = await session.database.read((reader) => getRowViews(reader, rowIds, fields));
+  const omittedFields = new Set();
+
+  const rows = rowViews.map(({ values }) => {
+    const copiedValues = {};
+    for (const field of fields.filter(({ id }) => !isEmptyValue(values[id]))) {
+      if (validateValue(field, values[field.id])) omittedFields.add(field);
+      else copiedValues[field.id] = values[field.id];
+    }
+    return copiedValues;
+  });
+  const copyIds = await createRows(session, { workspaceId, tableId, rows });
+  return { copyIds, omittedFields: [...omittedFields] };
 }
 
 /**

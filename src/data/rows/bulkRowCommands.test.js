@@ -1,3 +1,4 @@
+import { updateField } from '../tables/fieldCommands.js';
 import { createLocalSession, createTableFixture } from '../testing/createLocalSession.js';
 import { duplicateRows, setValueInRows } from './bulkRowCommands.js';
 import { createRows, updateRows } from './rowCommands.js';
@@ -44,7 +45,23 @@ test('setValueInRows cannot be reverted to an empty required value', async () =>
 test('duplicateRows copies an incomplete row too', async () => {
   const sites = await createSites(['Depot', null], { required: true });
 
-  const copyIds = await duplicateRows(session, sites);
+  const { copyIds } = await duplicateRows(session, sites);
 
   expect(await sites.listNames(copyIds)).toEqual(['Depot', null]);
+});
+
+test('duplicateRows omits a value outside a narrowed range, and names its field', async () => {
+  const { fields, ...table } = await createTableFixture(session, [
+    { name: 'Units', type: 'number' },
+  ]);
+  const [field] = fields;
+  const rows = [{ [field.id]: 5 }, { [field.id]: 50 }];
+  const rowIds = await createRows(session, { ...table, rows });
+  await updateField(session, { field, changes: { options: { max: 10 } } });
+
+  const { copyIds, omittedFields } = await duplicateRows(session, { ...table, rowIds });
+
+  const copies = await session.database.read((reader) => getRowViews(reader, copyIds, fields));
+  expect(copies.map((row) => row.values[field.id])).toEqual([5, null]);
+  expect(omittedFields).toMatchObject([{ name: 'Units' }]);
 });

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useConfirm, useToast } from '../../components/ui/index.js';
-import { createRow, deleteRows, restoreRows } from '../../data/rows/rowCommands.js';
+import { describeOmittedValues } from '../../components/values/describeOmittedValues.js';
+import { duplicateRows } from '../../data/rows/bulkRowCommands.js';
+import { deleteRows, restoreRows } from '../../data/rows/rowCommands.js';
 import { useCommand } from '../../data/runtime/useCommand.js';
-import { getFilledValues } from './rowEdits.js';
 
 /** Returns Delete, Restore and Duplicate for an existing row, with their questions and toasts. */
 export function useRowActions({ source, form, rowTitle, confirmLeave, onClose, onCreated }) {
   const { workspaceId, table, fields, row } = source;
   const confirm = useConfirm();
   const showToast = useToast();
-  const createCommand = useCommand(createRow);
+  const duplicateCommand = useCommand(duplicateRows);
   const deleteCommand = useCommand(deleteRows);
   const restoreCommand = useCommand(restoreRows);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -53,15 +54,18 @@ export function useRowActions({ source, form, rowTitle, confirmLeave, onClose, o
 
   async function duplicateRow() {
     if (!(await confirmLeave())) return;
-    const savedRow = (await source.reloadRow()) ?? row;
-    const values = getFilledValues(fields, savedRow.values);
-    const outcome = await createCommand.run({ workspaceId, tableId: table.id, values });
+    const outcome = await duplicateCommand.run({
+      workspaceId,
+      tableId: table.id,
+      rowIds: [row.id],
+    });
     if (!outcome.isOk) {
       showError(outcome);
       return;
     }
-    onCreated(outcome.result);
-    showToast('Row duplicated. This is the copy.');
+    const { copyIds, omittedFields } = outcome.result;
+    onCreated(copyIds[0]);
+    showToast(`Row duplicated. ${describeOmittedValues(omittedFields) ?? 'This is the copy.'}`);
   }
 
   return { deleteRow, restoreRow, duplicateRow, isDeleting };

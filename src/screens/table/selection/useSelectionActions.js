@@ -1,5 +1,6 @@
 import { formatCount } from '../../../components/format/formatCount.js';
 import { useConfirm, useToast } from '../../../components/ui/index.js';
+import { describeOmittedValues } from '../../../components/values/describeOmittedValues.js';
 import { duplicateRows, setValueInRows } from '../../../data/rows/bulkRowCommands.js';
 import { deleteRows, restoreRows, updateRows } from '../../../data/rows/rowCommands.js';
 import { useListMatchingRowIds } from '../../../data/rows/rowQueryHooks.js';
@@ -43,10 +44,11 @@ export function useSelectionActions({ query, selection }) {
     return isOk ? result : null;
   }
 
-  function finishAction(verb, rowIds, undoParameters) {
+  function finishAction(verb, rowIds, undoParameters, note) {
     const undo = { label: 'Undo', onPress: () => runAndReport(undoCommand, undoParameters) };
     selection.stop();
-    showToast(`${formatCount(rowIds.length, 'row')} ${verb}`, { action: undoParameters && undo });
+    const message = `${formatCount(rowIds.length, 'row')} ${verb}`;
+    showToast(note ? `${message}. ${note}` : message, { action: undoParameters && undo });
   }
 
   async function selectAll() {
@@ -76,8 +78,9 @@ export function useSelectionActions({ query, selection }) {
       }));
     const duplication = isConfirmed && (await runAndReport(duplicateCommand));
     if (!duplication) return;
-    const copyIds = duplication.result;
-    finishAction('duplicated', copyIds, { command: deleteRows, rowIds: copyIds });
+    const { copyIds, omittedFields } = duplication.result;
+    const note = describeOmittedValues(omittedFields);
+    finishAction('duplicated', copyIds, { command: deleteRows, rowIds: copyIds }, note);
   }
 
   /** Resolves to the command's outcome, for the sheet to show a failure beside the input. */
