@@ -59,7 +59,12 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     columnGap: spacing.sm,
     marginVertical: -spacing.xs,
   },
-  target: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
