@@ -102,6 +102,16 @@ test('a backlog that arrives after a reconnect is read from its start', async ({
   await expect(chat.page.getByText('New messages')).toBeInViewport();
 });
 
+test('a burst that fits the screen comes into view', async ({ server, openDevice }) => {
+  const chat = await openHistory({ server, openDevice }, createNotes(40));
+  await expect(chat.getMessage('Note 40')).toBeInViewport();
+
+  await chat.receiveMessages(['One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven', 'Eight']);
+
+  await expect(chat.getMessage('Eight')).toBeInViewport({ ratio: 1 });
+  await expect.poll(chat.getLastReadBody).toBe('Eight');
+});
+
 test('stays at the latest message when the device is rotated', async ({ server, openDevice }) => {
   const chat = await openHistory({ server, openDevice }, createNotes(60));
   await expect(chat.getMessage('Note 60')).toBeInViewport();

@@ -11,12 +11,11 @@ import { FloatingDay } from './DayLabels.js';
 import { listMessageItems } from './listMessageItems.js';
 import { MessageRow } from './MessageRow.js';
 import { useChatThread } from './useChatThread.js';
-import { useMessageScroll } from './useMessageScroll.js';
+import { unreadViewPosition, useMessageScroll } from './useMessageScroll.js';
 
 const positionOptions = { startRenderingFromBottom: true };
-// Fractions of the free height that lie above the message.
+// The fraction of the free height that lies above a linked message.
 const targetViewPosition = 0.4;
-const unreadViewPosition = 0.12;
 
 const getItemKey = ({ message }) => message.id;
 const getItemType = ({ message }) => (message.attachmentIds.length > 0 ? 'attachments' : 'text');

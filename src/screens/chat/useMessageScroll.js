@@ -7,8 +7,11 @@ const preloadCount = 10;
 const settleDelay = 250;
 // After the list is resized, FlashList measures again and corrects the offset for about this long.
 const resizeDuration = 600;
-// A larger batch is a backlog. The list stays where it is, so that the backlog is read from its start.
+// A larger batch is a backlog. The list moves only to its start, so that none is marked read unseen.
 const maximumFollowedCount = 3;
+
+/** The fraction of the free height that lies above the first unread message. */
+export const unreadViewPosition = 0.12;
 
 /** Returns the index of the last item whose end is above the list's bottom edge, or -1. */
 function findLastSeenIndex(list) {
@@ -38,6 +41,7 @@ export function useMessageScroll({
   const lastScrollRef = useRef({ offset: 0, contentHeight: 0, height: 0 });
   const resizedAtRef = useRef(-Infinity);
   const latestSequenceRef = useRef(getLatestSequence(items));
+  const backlogStartIdRef = useRef(null);
   const settleTimerRef = useRef(null);
   const settleRef = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -47,8 +51,20 @@ export function useMessageScroll({
     onAtEndChange(isFollowing);
   }
 
+  function scrollToIndex(index, options) {
+    setFollowing(false);
+    listRef.current?.scrollToIndex({ index, ...options });
+    scheduleSettle();
+  }
+
   function settle() {
     if (!isLoaded || !listRef.current) return;
+    const backlogIndex = items.findIndex(({ message }) => message.id === backlogStartIdRef.current);
+    backlogStartIdRef.current = null;
+    if (backlogIndex !== -1) {
+      scrollToIndex(backlogIndex, { viewPosition: unreadViewPosition, animated: true });
+      return;
+    }
     const lastSeenIndex = findLastSeenIndex(listRef.current);
     const isAtEnd = lastSeenIndex === items.length - 1 && !hasNewer;
     if (isAtEnd || !isFollowingRef.current) setFollowing(isAtEnd);
@@ -65,11 +81,14 @@ export function useMessageScroll({
 
   useLayoutEffect(() => {
     settleRef.current = settle;
-    const arrivedCount = items.filter(
+    const arrivedItems = items.filter(
       ({ message }) => !message.isOwn && message.sequence > latestSequenceRef.current,
-    ).length;
+    );
     latestSequenceRef.current = getLatestSequence(items);
-    if (arrivedCount > (isViewing ? maximumFollowedCount : 0)) setFollowing(false);
+    if (arrivedItems.length <= (isViewing ? maximumFollowedCount : 0)) return;
+    if (isViewing && isFollowingRef.current)
+      backlogStartIdRef.current ??= arrivedItems[0].message.id;
+    setFollowing(false);
   });
 
   useEffect(() => {
@@ -120,13 +139,10 @@ export function useMessageScroll({
     },
     isLoaded,
     scrollToEnd() {
+      backlogStartIdRef.current = null;
       setFollowing(true);
       listRef.current?.scrollToEnd({ animated: true });
     },
-    scrollToIndex(index, options) {
-      setFollowing(false);
-      listRef.current?.scrollToIndex({ index, ...options });
-      scheduleSettle();
-    },
+    scrollToIndex,
   };
 }
