@@ -2,7 +2,7 @@ import { createNotes } from '../support/createChatFixture.js';
 import { createMentionFixture } from '../support/createMentionFixture.js';
 import { expect, test } from './support/fixtures.js';
 import { getButton, getTextInput } from './support/rowForm.js';
-import { signInAndSync } from './support/sharedTable.js';
+import { openRow, signInAndSync } from './support/sharedTable.js';
 
 const getNotification = (page, text) => page.getByRole('button', { name: new RegExp(text) });
 
@@ -45,6 +45,26 @@ test('a viewer opens a comment from its notification and answers', async ({
   await expect
     .poll(async () => (await owner.request('GET', '/notifications')).notifications)
     .toMatchObject([{ kind: 'mention', rowId: row.id }]);
+});
+
+test('scrolling to a row’s last comment marks its mentions read', async ({
+  server,
+  openDevice,
+}) => {
+  const fixture = await createMentionFixture(server);
+  const { member, row, mentionMember, receiveMessages, listUnreadKinds } = fixture;
+  await receiveMessages(createNotes(15), { rowId: row.id });
+  await mentionMember('the drain is blocked', row);
+  const device = await openDevice();
+  const { page } = device;
+  await signInAndSync(device, member);
+  await openRow(device, row);
+  await expect(page.getByText('the drain is blocked')).toBeAttached();
+  expect(await listUnreadKinds()).toContain('mention');
+
+  await getTextInput(page, 'Add a comment').scrollIntoViewIfNeeded();
+
+  await expect.poll(listUnreadKinds).toEqual(['invite']);
 });
 
 test('a chat mention scrolls to its message, and Back returns', async ({ server, openDevice }) => {

@@ -6,6 +6,11 @@ export function markNotificationRead(session, { notificationId }) {
   return markNotificationsRead(session, ({ id }) => id === notificationId);
 }
 
+/** Marks the mentions in the comments of `rowId` as read. */
+export function markCommentsRead(session, { rowId }) {
+  return markNotificationsRead(session, (notification) => notification.rowId === rowId);
+}
+
 export function markAllNotificationsRead(session) {
   return markNotificationsRead(session, () => true);
 }

@@ -54,10 +54,12 @@ export async function listNotifications(reader, limit, { kind = null, isUnread =
   };
 }
 
-/** @returns {Promise<{ id: string, workspaceId: string }[]>} */
+/** @returns {Promise<{ id: string, workspaceId: string, rowId: string | null }[]>} */
 export function listUnreadNotifications(reader, kind = null) {
   return reader.getAll(
-    `SELECT id, workspace_id AS workspaceId FROM notification_index
+    `SELECT id, workspace_id AS workspaceId,
+       (SELECT nullif(row_id, '') FROM message_index WHERE message_index.id = ref_id) AS rowId
+     FROM notification_index
      WHERE is_read = 0 AND ${hasWorkspaceSql} AND ${hasKindSql}`,
     [kind],
   );

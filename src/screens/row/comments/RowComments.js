@@ -11,6 +11,7 @@ import { useMessages } from '../../../data/chat/useMessages.js';
 import { getErrorMessage } from '../../../data/runtime/CommandError.js';
 import { createStyles } from '../../../theme/index.js';
 import { Comment } from './Comment.js';
+import { useMarkCommentsRead } from './useMarkCommentsRead.js';
 
 function ThreadState({ thread, commentCount }) {
   if (thread.error) {
@@ -44,6 +45,7 @@ export function RowComments({ workspaceId, row, linkedCommentId, scroll }) {
   const people = usePeople(workspaceId);
   const commands = useMessageCommands(workspaceId, people.getName);
   const thread = useMessages({ workspaceId, rowId, anchorMessageId: linkedCommentId });
+  useMarkCommentsRead({ rowId, thread, isAtEnd: scroll.isAtEnd });
   const composerRef = useRef(null);
   const [menuCommentId, setMenuCommentId] = useState(null);
   // A deleted comment leaves no trace, unless a link leads to it.

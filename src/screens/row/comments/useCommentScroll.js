@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useIsScrolledToEnd } from './useIsScrolledToEnd.js';
 
 const highlightDuration = 4_000;
 
@@ -14,6 +15,7 @@ export function useCommentScroll({ scrollRef, scrollToView, linkedCommentId }) {
   const [expiredId, setExpiredId] = useState(null);
   const [isComposerFocused, setIsComposerFocused] = useState(false);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [isAtEnd, endProps] = useIsScrolledToEnd();
   const highlightedId = linkedCommentId === expiredId ? null : linkedCommentId;
 
   const linkedCommentRef = useCallback(
@@ -35,7 +37,8 @@ export function useCommentScroll({ scrollRef, scrollToView, linkedCommentId }) {
     else scrollRef.current?.scrollToEnd();
   }
 
-  function handleContentSizeChange() {
+  function handleContentSizeChange(width, height) {
+    endProps.onContentSizeChange(width, height);
     if (isComposerFocused) revealComposer();
     else if (highlightedId) scrollToView(linkedViewRef.current);
   }
@@ -44,6 +47,7 @@ export function useCommentScroll({ scrollRef, scrollToView, linkedCommentId }) {
     sectionRef,
     linkedCommentRef,
     highlightedId,
+    isAtEnd,
     revealComposer,
     revealSection: () => scrollToView(sectionRef.current),
     isTypingComment: isComposerFocused && isKeyboardVisible,
@@ -53,6 +57,7 @@ export function useCommentScroll({ scrollRef, scrollToView, linkedCommentId }) {
       onBlur: () => setIsComposerFocused(false),
     },
     scrollProps: {
+      ...endProps,
       onContentSizeChange: handleContentSizeChange,
       onScrollBeginDrag: () => setExpiredId(linkedCommentId),
     },

@@ -31,18 +31,31 @@ test('a growing composer stays above the keyboard', () => {
   const { result, scrollView } = renderCommentScroll({ isKeyboardVisible: true });
   act(() => result.current.composerProps.onFocus());
 
-  result.current.scrollProps.onContentSizeChange();
+  act(() => result.current.scrollProps.onContentSizeChange());
 
   expect(scrollView.assureFocusedInputVisible).toHaveBeenCalledTimes(1);
+});
+
+test('the end is reached by scrolling, and left when the content grows', () => {
+  const { result } = renderCommentScroll();
+  const { onLayout, onScroll, onContentSizeChange } = result.current.scrollProps;
+  act(() => onLayout({ nativeEvent: { layout: { height: 600 } } }));
+  act(() => onContentSizeChange(400, 1000));
+
+  act(() => onScroll({ nativeEvent: { contentOffset: { y: 400 } } }));
+  expect(result.current.isAtEnd).toBe(true);
+
+  act(() => onContentSizeChange(400, 1500));
+  expect(result.current.isAtEnd).toBe(false);
 });
 
 test('follows the linked comment until the user scrolls', () => {
   const { result, scrollToView } = renderCommentScroll({ linkedCommentId: 'c1' });
   act(() => result.current.linkedCommentRef('comment view'));
-  result.current.scrollProps.onContentSizeChange();
+  act(() => result.current.scrollProps.onContentSizeChange());
 
   act(() => result.current.scrollProps.onScrollBeginDrag());
-  result.current.scrollProps.onContentSizeChange();
+  act(() => result.current.scrollProps.onContentSizeChange());
 
   expect(scrollToView.mock.calls).toEqual([['comment view']]);
 });
