@@ -1,4 +1,5 @@
 import { IDLE_TIMEOUT_DAYS } from '../auth/sessions.js';
+import { formatSearchText } from '../database/searchPatterns.js';
 import { IS_NOT_DEACTIVATED } from '../workspaces/queries.js';
 
 // In every console query, $1 is the id of the admin's organization.
@@ -6,8 +7,8 @@ import { IS_NOT_DEACTIVATED } from '../workspaces/queries.js';
 export const PERSON_OBJECT = `json_build_object(
   'id', users.id, 'email', users.email, 'displayName', users.display_name
 )`;
-export const USER_SORT_KEY = `lower(coalesce(users.display_name, users.email))`;
-export const USER_SEARCH_TEXT = `lower(concat(' ', users.display_name, ' ', users.email))`;
+export const USER_SORT_KEY = `normalize_search_text(coalesce(users.display_name, users.email))`;
+export const USER_SEARCH_TEXT = formatSearchText('users.display_name', 'users.email');
 
 export const IS_OWN_WORKSPACE = `workspaces.organization_id = $1 AND workspaces.deleted_at IS NULL`;
 

@@ -1,5 +1,5 @@
 import { IS_ACTIVE_OWNER, IS_OWN_WORKSPACE, PERSON_OBJECT } from '../admin/sqlFragments.js';
-import { createSearchPatterns } from '../database/searchPatterns.js';
+import { createSearchPatterns, formatSearchText } from '../database/searchPatterns.js';
 
 const SORT_KEY = `to_char(api_keys.created_at AT TIME ZONE 'UTC', 'YYYYMMDDHH24MISSUS')`;
 
@@ -19,7 +19,7 @@ export function listApiKeys(database, { organizationId, search, filter, after, l
   return database.queryRows(
     `SELECT ${KEY_COLUMNS}, ${SORT_KEY} AS "sortKey" FROM api_keys
      WHERE organization_id = $1 AND ${conditionsByFilter[filter]}
-       AND lower(' ' || label || ' ' || key_prefix) LIKE ALL ($2)
+       AND ${formatSearchText('label', 'key_prefix')} LIKE ALL ($2)
        AND ($3::text IS NULL OR (${SORT_KEY}, id) < ($3, $4))
      ORDER BY api_keys.created_at DESC, id DESC LIMIT $5`,
     [organizationId, createSearchPatterns(search), after?.sortKey, after?.id, limit],

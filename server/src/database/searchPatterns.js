@@ -1,12 +1,19 @@
+import { normalizeSearchText } from '@fieldstone/domain';
+
 const MAXIMUM_TERM_COUNT = 8;
 
+/** Returns the SQL expression of `columns` without case or accents, each after a space. */
+export function formatSearchText(...columns) {
+  return `concat(${columns.map((column) => `' ', normalize_search_text(${column})`).join(', ')})`;
+}
+
 /**
- * Returns one LIKE pattern per word of `search`. Match all of them against lower-case text that
- * starts with a space. One or two letters occur in most names, so they match only a word's start.
+ * Returns one LIKE pattern per word of `search`. Match all of them against `formatSearchText`.
+ * One or two letters occur in most names, so they match only a word's start.
  */
 export function createSearchPatterns(search = '') {
-  const terms = search.toLowerCase().split(/\s+/).filter(Boolean).slice(0, MAXIMUM_TERM_COUNT);
-  return terms.map((term) => {
+  const terms = normalizeSearchText(search).split(/\s+/).filter(Boolean);
+  return terms.slice(0, MAXIMUM_TERM_COUNT).map((term) => {
     const literal = term.replace(/[\\%_]/g, '\\$&');
     return /^[a-z]{1,2}$/.test(term) ? `% ${literal}%` : `%${literal}%`;
   });

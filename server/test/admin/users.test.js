@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@fieldstone/domain';
 import { expect, test } from 'vitest';
 import {
   createGuestFixture,
@@ -37,6 +38,34 @@ test.each([
 
   expect(getNames(await read('/admin/users', { search }))).toEqual(expected);
 });
+
+test.each(['soren muller', 'SØREN', 'Müll'])(
+  'searching for "%s" ignores case and accents',
+  async (search) => {
+    const { addUser, read } = await createOrganizationFixture(server);
+    await addUser('Søren Müller');
+
+    expect(getNames(await read('/admin/users', { search }))).toEqual(['Søren Müller']);
+  },
+);
+
+test('a name that starts with an accent is sorted by its base letter', async () => {
+  const { addUser, read } = await createOrganizationFixture(server);
+  await Promise.all([addUser('Tom Becker'), addUser('Émile Roux')]);
+
+  expect(getNames(await read('/admin/users'))).toEqual(['Anna Weber', 'Émile Roux', 'Tom Becker']);
+});
+
+test.each(['Plain TEXT', 'ßæœøłđıς’ ÆŒØŁĐ', 'Éé İ Ñ Ψάρι Сергей Nguyễn 한국 東京'])(
+  'the database normalizes "%s" as search terms are normalized',
+  async (input) => {
+    const statement = 'SELECT normalize_search_text($1) AS text';
+
+    const { text } = await server.database.queryRow(statement, [input]);
+
+    expect(text).toBe(normalizeSearchText(input));
+  },
+);
 
 test('pages list users with the same name once each', async () => {
   const { addUser, read } = await createOrganizationFixture(server);

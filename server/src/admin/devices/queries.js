@@ -1,4 +1,4 @@
-import { createSearchPatterns } from '../../database/searchPatterns.js';
+import { createSearchPatterns, formatSearchText } from '../../database/searchPatterns.js';
 import {
   IS_SIGNED_IN,
   IS_STALE,
@@ -24,7 +24,7 @@ export function listDevices(database, { organizationId, sessionId, search, filte
     `SELECT ${DEVICE_COLUMNS}, "sortKey" FROM ${MEMBER_SESSIONS} JOIN (
        SELECT sessions.id, ${USER_SORT_KEY} AS "sortKey" FROM ${MEMBER_SESSIONS}
        WHERE ${IS_SIGNED_IN} AND ${conditionsByFilter[filter]}
-         AND ${USER_SEARCH_TEXT} || lower(concat(' ', device_model, ' ', app_version)) LIKE ALL ($3)
+         AND ${USER_SEARCH_TEXT} || ${formatSearchText('device_model', 'app_version')} LIKE ALL ($3)
          AND ($4::text IS NULL OR (${USER_SORT_KEY}, sessions.id) > ($4, $5))
        ORDER BY "sortKey", sessions.id LIMIT $6
      ) AS page ON page.id = sessions.id

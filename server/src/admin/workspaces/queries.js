@@ -1,4 +1,4 @@
-import { createSearchPatterns } from '../../database/searchPatterns.js';
+import { createSearchPatterns, formatSearchText } from '../../database/searchPatterns.js';
 import { IS_NOT_DEACTIVATED } from '../../workspaces/queries.js';
 import {
   GUEST_MEMBERSHIPS,
@@ -13,12 +13,14 @@ export const NEEDS_OWNER = `NOT EXISTS (SELECT FROM memberships WHERE ${IS_ACTIV
 export const STORAGE_BYTES = `(SELECT coalesce(sum(byte_count), 0) FROM attachments
   WHERE workspace_id = workspaces.id AND is_uploaded)`;
 
+const SORT_KEY = 'normalize_search_text(name)';
+
 const MEMBERS = `memberships JOIN users ON users.id = memberships.user_id
   WHERE workspace_id = workspaces.id AND status = 'active'`;
 
 /** Reads the metadata of each row of `workspaces`, which is a table or a subquery. */
 const selectMetadata = (workspaces) => `
-  SELECT id, name, kind, color, created_at AS "createdAt", lower(name) AS "sortKey",
+  SELECT id, name, kind, color, created_at AS "createdAt", ${SORT_KEY} AS "sortKey",
     ${NEEDS_OWNER} AS "needsOwner", member_counts.*, table_counts.*,
     (SELECT coalesce(json_agg(owners), '[]') FROM (
        SELECT users.id, users.email, display_name AS "displayName",
@@ -52,11 +54,11 @@ export function listWorkspaces(database, { organizationId, search, filter, after
   const page = `(
     SELECT * FROM workspaces
     WHERE ${IS_OWN_WORKSPACE} AND ${conditionsByFilter[filter]}
-      AND (lower(' ' || name) LIKE ALL ($2) OR EXISTS (
+      AND (${formatSearchText('name')} LIKE ALL ($2) OR EXISTS (
         SELECT FROM ${MEMBERS} AND role = 'owner' AND ${USER_SEARCH_TEXT} LIKE ALL ($2)
       ))
-      AND ($3::text IS NULL OR (lower(name), id) > ($3, $4))
-    ORDER BY lower(name), id LIMIT $5
+      AND ($3::text IS NULL OR (${SORT_KEY}, id) > ($3, $4))
+    ORDER BY ${SORT_KEY}, id LIMIT $5
   ) AS workspaces`;
   return database.queryRows(`${selectMetadata(page)} ORDER BY "sortKey", id`, [
     organizationId,
