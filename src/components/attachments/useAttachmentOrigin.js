@@ -1,5 +1,5 @@
 import { useAccount } from '../../data/account/accountHooks.js';
-import { useMembers } from '../../data/members/memberHooks.js';
+import { useAuthors } from '../../data/members/memberHooks.js';
 import { getMemberName } from '../../data/members/memberQueries.js';
 import { formatRecentTime } from '../format/formatRecentTime.js';
 import { useTimeContext } from '../format/useTimeContext.js';
@@ -7,11 +7,11 @@ import { useTimeContext } from '../format/useTimeContext.js';
 /** Returns `describeOrigin(attachment)`, which gives text such as "Tom Becker · Yesterday". */
 export function useAttachmentOrigin(workspaceId) {
   const { user } = useAccount();
-  const { data: members = [] } = useMembers(workspaceId);
+  const { data: authors = [] } = useAuthors(workspaceId);
   const timeContext = useTimeContext();
 
   return function describeOrigin({ createdBy, createdAt }) {
-    const author = members.find((member) => member.userId === createdBy);
+    const author = authors.find(({ userId }) => userId === createdBy);
     const authorName = createdBy === user?.id ? 'You' : author && getMemberName(author);
     return [authorName, createdAt && formatRecentTime(createdAt, timeContext)]
       .filter(Boolean)

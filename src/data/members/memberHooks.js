@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useLiveQuery } from '../runtime/useLiveQuery.js';
-import { listMembers } from './memberQueries.js';
+import { listAuthors, listMembers } from './memberQueries.js';
 
 /** `data` includes removed members. It is empty until the workspace has synced once. */
 export function useMembers(workspaceId) {
@@ -10,6 +10,16 @@ export function useMembers(workspaceId) {
     topics: ['structure'],
     workspaceId,
     read: (reader) => listMembers(reader, workspaceId),
+  });
+}
+
+/** Like `useMembers`, with the integrations that have written to the workspace. */
+export function useAuthors(workspaceId) {
+  return useLiveQuery({
+    key: ['authors', workspaceId],
+    topics: ['structure'],
+    workspaceId,
+    read: (reader) => listAuthors(reader, workspaceId),
   });
 }
 

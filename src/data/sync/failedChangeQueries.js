@@ -14,6 +14,7 @@ import { getRows } from '../../database/rows.js';
 import { getStructureRecords } from '../../database/structure.js';
 import { projectFailedMessages } from '../chat/messageQueries.js';
 import { findMemberName, formatMessageText } from '../chat/messageText.js';
+import { listIntegrationAuthors } from '../members/memberQueries.js';
 import { getRowTitle, toRowView } from '../rows/rowView.js';
 
 /**
@@ -166,11 +167,12 @@ function findReadableValue(fields, data) {
 }
 
 function describeCurrentValue(field, value, records) {
+  const authors = [...records.values(), ...listIntegrationAuthors(records.get(field.workspaceId))];
   return {
     field,
     data: convertValue(field, value?.data),
     updatedAt: value?.updatedAt,
-    authorName: value ? findMemberName([...records.values()], value.updatedBy) : null,
+    authorName: value ? findMemberName(authors, value.updatedBy) : null,
   };
 }
 

@@ -6,6 +6,7 @@ import { getRows } from '../../database/rows.js';
 import { getStructureRecord, listStructureRecords } from '../../database/structure.js';
 import { countUploadsByWorkspace } from '../../database/uploads.js';
 import { findMemberName, formatMessageText } from '../chat/messageText.js';
+import { listIntegrationAuthors } from '../members/memberQueries.js';
 import { getLatestMessages, getUnreadCounts } from '../chat/readStateQueries.js';
 import { getRowTitle, toRowView } from '../rows/rowView.js';
 
@@ -54,7 +55,7 @@ export async function listWorkspaceSummaries(reader) {
         pendingCount: pendingCounts.get(id) ?? 0,
         uploadCount: uploadCounts.get(id)?.waitingCount ?? 0,
         failedCount: (failedCounts.get(id) ?? 0) + (uploadCounts.get(id)?.failedCount ?? 0),
-        lastActivity: isTableLive ? describeActivity(latestRow, workspaceMembers) : null,
+        lastActivity: isTableLive ? describeActivity(latestRow, workspace, workspaceMembers) : null,
         unreadCount: unreadCounts.get(id).unreadCount,
         mentionCount: unreadCounts.get(id).mentionCount,
         lastMessage: latestMessage
@@ -106,10 +107,11 @@ function describeMessage({ id, authorId, body, attachmentIds, sentAt }, members,
   };
 }
 
-function describeActivity(row, members) {
+function describeActivity(row, workspace, members) {
   return {
     userId: row.updatedBy,
     authorName: findMemberName(members, row.updatedBy),
+    integrationName: findMemberName(listIntegrationAuthors(workspace), row.updatedBy),
     rowTitle: row.title,
     isCreation: row.version <= 1 && row.createdBy === row.updatedBy,
     at: row.updatedAt,

@@ -1,6 +1,6 @@
 import { canWriteRows } from '@fieldstone/domain';
 import { useStoredDraft } from '../../data/drafts/draftHooks.js';
-import { useMembers } from '../../data/members/memberHooks.js';
+import { useAuthors } from '../../data/members/memberHooks.js';
 import { useRow } from '../../data/rows/useRow.js';
 import { useRowFailedChanges } from '../../data/sync/syncHooks.js';
 import { useFields, useTables } from '../../data/tables/tableHooks.js';
@@ -14,7 +14,7 @@ import { getRowDraftId, newRowId } from './rowEdits.js';
  * @property {string} workspaceId
  * @property {object | null} table Null when it was deleted.
  * @property {object[]} fields
- * @property {object[]} members
+ * @property {object[]} authors
  * @property {boolean} isNew
  * @property {import('../../data/rows/rowView.js').RowView | null} row
  * @property {boolean} canWrite Whether the user's role allows editing rows.
@@ -37,7 +37,7 @@ export function useRowSource({ workspaceId, tableId: requestedTableId, rowId }) 
   const tableId = rowQuery.data?.tableId ?? requestedTableId;
   const draftId = getRowDraftId(tableId, rowId);
   const workspaceQuery = useWorkspace(workspaceId);
-  const membersQuery = useMembers(workspaceId);
+  const authorsQuery = useAuthors(workspaceId);
   const tablesQuery = useTables(workspaceId);
   const fieldsQuery = useFields(workspaceId, tableId);
   const failedChangesQuery = useRowFailedChanges(workspaceId, existingRowId);
@@ -45,7 +45,7 @@ export function useRowSource({ workspaceId, tableId: requestedTableId, rowId }) 
 
   const queries = [
     workspaceQuery,
-    membersQuery,
+    authorsQuery,
     tablesQuery,
     draftQuery,
     ...(tableId ? [fieldsQuery] : []),
@@ -62,7 +62,7 @@ export function useRowSource({ workspaceId, tableId: requestedTableId, rowId }) 
     workspaceId,
     table: tablesQuery.data.find((table) => table.id === tableId) ?? null,
     fields: fieldsQuery.data ?? [],
-    members: membersQuery.data,
+    authors: authorsQuery.data,
     isNew,
     row: rowQuery.data ?? null,
     canWrite: canWriteRows(workspaceQuery.data?.role),

@@ -4,12 +4,12 @@ import { useAccount } from '../../data/account/accountHooks.js';
 import { getMemberName } from '../../data/members/memberQueries.js';
 
 /** Returns text such as "Visits · Edited by Marco Rossi · 09:31". */
-export function useRowSubtitle({ table, members, row, canWrite }, { hasTableName }) {
+export function useRowSubtitle({ table, authors, row, canWrite }, { hasTableName }) {
   const { user } = useAccount();
   const timeContext = useTimeContext();
   if (!row) return table?.name;
 
-  const author = members.find((member) => member.userId === row.updatedBy);
+  const author = authors.find(({ userId }) => userId === row.updatedBy);
   const authorName = row.updatedBy === user?.id ? 'you' : author && getMemberName(author);
   const verb = row.updatedAt === row.createdAt ? 'Added' : 'Edited';
   return [

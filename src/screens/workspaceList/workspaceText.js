@@ -55,8 +55,9 @@ function describeLastMessage(message) {
   return `${author} sent ${attachmentCount === 1 ? 'a file' : `${attachmentCount} files`}`;
 }
 
-function describeRowChange({ userId, authorName, isCreation, rowTitle }, currentUserId) {
-  const author = getAuthorName({ isOwn: userId === currentUserId, authorName });
+function describeRowChange(activity, currentUserId) {
+  const { userId, authorName, integrationName, isCreation, rowTitle } = activity;
+  const author = integrationName ?? getAuthorName({ isOwn: userId === currentUserId, authorName });
   return `${author} ${isCreation ? 'added' : 'edited'} ${rowTitle ? `“${rowTitle}”` : 'a row'}`;
 }
 
