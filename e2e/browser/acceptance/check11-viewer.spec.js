@@ -17,7 +17,7 @@ for (const size of ['landscape', 'phone']) {
 
     await expect(page.getByRole('heading', { name: 'North depot' })).toBeVisible();
     await expect(page.getByRole('button', { name: writeControls })).toHaveCount(0);
-    await expect(page.getByRole('textbox')).toHaveCount(0);
+    await expect(page.getByRole('textbox')).toHaveAccessibleName('Add a comment');
   });
 }
 
