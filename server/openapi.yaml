@@ -178,7 +178,7 @@ paths:
   /auth/sign-out:
     post:
       operationId: signOut
-      summary: Ends this session and closes its sockets.
+      summary: Ends this session, also when it has expired, and closes its sockets.
       responses:
         '204': { description: Signed out. }
         default: { $ref: '#/components/responses/Error' }
@@ -1741,6 +1741,7 @@ components:
           signedInAt,
           lastSyncAt,
           isStale,
+          isExpired,
           isCurrent,
           signedOutAt,
           erasedAt,
@@ -1754,6 +1755,7 @@ components:
         signedInAt: { $ref: '#/components/schemas/Timestamp' }
         lastSyncAt: { $ref: '#/components/schemas/Timestamp' }
         isStale: { type: boolean, description: Not synced for 7 days. }
+        isExpired: { type: boolean, description: Holds its data but must sign in again. }
         isCurrent: { type: boolean, description: The device that made this request. }
         signedOutAt: { $ref: '#/components/schemas/OptionalTimestamp' }
         erasedAt: { $ref: '#/components/schemas/OptionalTimestamp' }

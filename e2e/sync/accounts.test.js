@@ -58,6 +58,28 @@ test('an expired session keeps local data and stops syncing', async () => {
   expect(device.getState().sync.isSyncing).toBe(false);
 });
 
+test('an expired session that is then revoked erases synced data at the next start', async () => {
+  const { server, device, member } = await refuseSession(expireSession);
+  await queryDatabase(server, revokeSession, [member.id]);
+
+  await device.restart();
+
+  await waitUntil(() => !device.runtime.getSession());
+  expect(readDeviceFiles(device)).not.toMatch(syncedContent);
+});
+
+test('signing in again deletes the expired session', async () => {
+  const { server, device, member } = await refuseSession(expireSession);
+  const statement = 'SELECT FROM sessions WHERE user_id = $1 AND expires_at IS NOT NULL';
+  const countExpired = async () => (await queryDatabase(server, statement, [member.id])).length;
+  const previousCount = await countExpired();
+
+  await signInAndSynchronize(device, member);
+
+  await waitUntil(async () => (await countExpired()) < previousCount);
+  expect(await countExpired()).toBe(previousCount - 1);
+});
+
 test.each([
   ['a revoked session', revokeSession],
   ['a deactivated account', deactivateUser],

@@ -38,6 +38,6 @@ export const ORGANIZATION_USERS = `(
 export const IS_ACTIVE_OWNER = `memberships.workspace_id = workspaces.id
   AND memberships.role = 'owner' AND memberships.status = 'active' AND ${IS_NOT_DEACTIVATED}`;
 
-export const IS_SIGNED_IN = `revoked_at IS NULL
-  AND least(expires_at, last_used_at + interval '${IDLE_TIMEOUT_DAYS} days') > now()`;
+export const EXPIRY_TIME = `least(expires_at, last_used_at + interval '${IDLE_TIMEOUT_DAYS} days')`;
+export const IS_SIGNED_IN = `revoked_at IS NULL AND ${EXPIRY_TIME} > now()`;
 export const IS_STALE = `last_used_at < now() - interval '7 days'`;

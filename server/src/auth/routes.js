@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { requestCode, verifyCode } from './service.js';
+import { readBearerToken } from './sessionGuard.js';
 import { signOut } from './sessions.js';
 
 export function createSignInRoutes(context) {
@@ -22,7 +23,7 @@ export function createSignInRoutes(context) {
 
 export function createSessionRoutes(context) {
   return Router().post('/auth/sign-out', async (request, response) => {
-    await signOut(context, request.session);
+    await signOut(context, readBearerToken(request));
     response.status(204).end();
   });
 }

@@ -37,8 +37,8 @@ export async function createSession(transaction, session) {
   return token;
 }
 
-/** Returns `{id, user}` for a valid token, and throws the matching 401 error for any other. */
-export async function authenticateToken({ database, config }, token) {
+/** Returns the token's session, expired or not, or throws the matching 401 error. */
+async function requireSession(database, token) {
   if (typeof token !== 'string') throw new ApiError('unauthenticated');
   const session = await findSession(database, {
     tokenHash: hashToken(token),
@@ -49,6 +49,12 @@ export async function authenticateToken({ database, config }, token) {
   // These two make the device erase its data, so they take precedence over expiry.
   if (!session.isUserActive) throw new ApiError('account_deactivated');
   if (session.isRevoked) throw new ApiError('session_revoked');
+  return session;
+}
+
+/** Returns `{id, user}` for a valid token, and throws the matching 401 error for any other. */
+export async function authenticateToken({ database, config }, token) {
+  const session = await requireSession(database, token);
   if (session.isExpired) throw new ApiError('session_expired');
 
   if (session.isLastUseStale) {
@@ -63,10 +69,12 @@ export async function disconnectExpiredSessions({ database, realtime }) {
   for (const id of await listRecentlyExpiredSessionIds(database)) realtime.disconnectSession(id);
 }
 
-export async function signOut({ database, realtime }, session) {
+/** Also deletes an expired session, which the console lists until then. */
+export async function signOut({ database, realtime }, token) {
+  const session = await requireSession(database, token);
   await database.runTransaction(async (transaction) => {
     const device = await deleteSession(transaction, session.id);
-    if (!device) return;
+    if (!device || session.isExpired) return;
     await auditSession(transaction, { action: 'session.end', user: session.user, device });
   });
   realtime.disconnectSession(session.id);

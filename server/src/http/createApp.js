@@ -70,12 +70,12 @@ export function createApp(context, { validateResponses }) {
   app.get('/openapi.yaml', sendApiSpec);
   app.use(createHealthRoutes(context));
   app.use(createSignInRoutes(context));
+  app.use(createSessionRoutes(context));
   app.use(createSsoSignInRoutes(context));
   app.use(createJoinRoutes(context));
   app.use(createIntegrationRoutes(context));
 
   app.use(requireSession);
-  app.use(createSessionRoutes(context));
   app.use(createUserRoutes(context));
   app.use(createWorkspaceRoutes(context));
   app.use(createMemberRoutes(context));

@@ -84,6 +84,33 @@ test.each([
   expect((await read('/admin/overview')).devices.staleCount).toBe(expected);
 });
 
+test("a device with an expired session stays in its user's detail", async () => {
+  const { tom, deviceId, read } = await createTabletFixture();
+
+  await setLastUse(deviceId, 91);
+
+  const { devices } = await read(tom.adminPath);
+  expect(devices).toMatchObject([{ isExpired: false }, { id: deviceId, isExpired: true }]);
+});
+
+test('a device with an expired session can be erased', async () => {
+  const { tablet, deviceId, eraseTablet } = await createTabletFixture();
+  await setLastUse(deviceId, 91);
+
+  await eraseTablet();
+
+  expect((await tablet.get('/workspaces')).body.error.code).toBe('session_revoked');
+});
+
+test('signing out removes a device with an expired session', async () => {
+  const { tom, tablet, deviceId, read } = await createTabletFixture();
+  await setLastUse(deviceId, 91);
+
+  await tablet.post('/auth/sign-out').expect(204);
+
+  expect((await read(tom.adminPath)).devices).toMatchObject([{ isExpired: false }]);
+});
+
 test("a guest's devices are not listed", async () => {
   const { read } = await createGuestFixture(server);
 

@@ -90,6 +90,7 @@ export async function createRuntime(adapters, timingOverrides) {
     const isSameUser = session?.userId === user.id && session.serverUrl === serverUrl;
     if (session && !isSameUser) await endSession();
 
+    const previousApi = session?.api;
     const nextSession = session ?? (await openUserSession(serverUrl, user.id));
     await nextSession.disconnect();
     await accounts.storeToken(nextSession.storageId, token);
@@ -97,6 +98,8 @@ export async function createRuntime(adapters, timingOverrides) {
     await persistor.flush();
     nextSession.connect(token);
     setSession(nextSession);
+    // Otherwise the admin console lists the expired session as a second device.
+    previousApi?.signOut().catch(() => {});
   }
 
   const { user, serverUrl } = store.getState().account;

@@ -1,5 +1,6 @@
 import { createSearchPatterns, formatSearchText } from '../../database/searchPatterns.js';
 import {
+  EXPIRY_TIME,
   IS_SIGNED_IN,
   IS_STALE,
   PERSON_OBJECT,
@@ -11,7 +12,7 @@ import {
 const DEVICE_COLUMNS = `sessions.id, ${PERSON_OBJECT} AS user, device_model AS model,
   device_platform AS platform, app_version AS "appVersion", sessions.created_at AS "signedInAt",
   last_used_at AS "lastSyncAt", ${IS_STALE} AS "isStale", sessions.id = $2 AS "isCurrent",
-  revoked_at AS "signedOutAt", erased_at AS "erasedAt"`;
+  ${EXPIRY_TIME} <= now() AS "isExpired", revoked_at AS "signedOutAt", erased_at AS "erasedAt"`;
 
 /** Never a guest's. */
 export const MEMBER_SESSIONS = `sessions
@@ -33,11 +34,14 @@ export function listDevices(database, { organizationId, sessionId, search, filte
   );
 }
 
-/** Lists the devices that are signed in, or that an admin signed out in the last 30 days. */
+/**
+ * Lists the devices that hold data, which a device with an expired session still does, and those
+ * that an admin signed out in the last 30 days.
+ */
 export function listUserDevices(database, { organizationId, sessionId, userId }) {
   return database.queryRows(
     `SELECT ${DEVICE_COLUMNS} FROM ${MEMBER_SESSIONS}
-     WHERE user_id = $3 AND (${IS_SIGNED_IN} OR revoked_at > now() - interval '30 days')
+     WHERE user_id = $3 AND (revoked_at IS NULL OR revoked_at > now() - interval '30 days')
      ORDER BY last_used_at DESC, sessions.id`,
     [organizationId, sessionId, userId],
   );

@@ -10,7 +10,8 @@ function SignedInDevice({ device, timeContext }) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const lastSync = `Last sync: ${formatElapsedTime(device.lastSyncAt, timeContext)}`;
-  const tone = device.isStale ? 'warning' : 'info';
+  const details = [describeSoftware(device), lastSync, device.isExpired && 'Session expired'];
+  const tone = device.isStale || device.isExpired ? 'warning' : 'info';
   const style = isCompact && styles.below;
   const action = device.isCurrent ? (
     <Pill label="This device" tone="info" style={style} />
@@ -21,7 +22,7 @@ function SignedInDevice({ device, timeContext }) {
     <DetailItem
       leading={<IconTile icon={getDeviceIcon(device)} tone={tone} size={36} />}
       title={getDeviceName(device)}
-      subtitle={[describeSoftware(device), lastSync].filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       trailing={!isCompact && action}
     >
       {isCompact && action}
