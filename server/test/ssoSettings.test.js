@@ -174,6 +174,19 @@ describe('Require SSO', () => {
     expect(limitedUsers).toEqual([{ id: member.user.id }]);
   });
 
+  test("limits a former admin's session", async () => {
+    const { admin, addUser } = await createFixture();
+    const colleague = await addUser();
+    await admin.patch(colleague.adminPath, { isAdmin: true }).expect(200);
+    await requireSso(admin).expect(200);
+
+    await admin.patch(colleague.adminPath, { isAdmin: false }).expect(200);
+
+    const statement = 'SELECT expires_at AS "expiresAt" FROM sessions WHERE user_id = $1';
+    const { expiresAt } = await server.database.queryRow(statement, [colleague.user.id]);
+    expect(expiresAt).not.toBeNull();
+  });
+
   test('ends when the provider is removed', async () => {
     const { admin, email } = await createRequiredFixture();
 

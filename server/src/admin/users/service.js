@@ -2,6 +2,8 @@ import { describePerson, recordAuditEntry } from '../../audit/recordAuditEntry.j
 import { readPage } from '../../database/paging.js';
 import { ApiError } from '../../errors.js';
 import { publishMemberProfile } from '../../members/service.js';
+import { limitMemberSessions } from '../../sso/queries.js';
+import { SESSION_LIFETIME_DAYS } from '../../sso/signIn.js';
 import { lockEmailAddress } from '../../users/queries.js';
 import { announceAccessChange } from '../../workspaces/events.js';
 import { listUserDevices, revokeUserSessions } from '../devices/queries.js';
@@ -65,6 +67,11 @@ async function activateUser(transaction, { admin, user }) {
 
 async function changeAdminRole(transaction, { admin, user, isAdmin }) {
   await queries.updateAdminRole(transaction, { userId: user.id, isAdmin });
+  // A former admin is no longer exempt from Require SSO.
+  await limitMemberSessions(transaction, {
+    organizationId: admin.organizationId,
+    lifetimeDays: SESSION_LIFETIME_DAYS,
+  });
   const action = isAdmin ? 'user.grantAdmin' : 'user.revokeAdmin';
   await auditUserChange(transaction, { admin, user, action });
 }
