@@ -69,11 +69,13 @@ async function searchEntries(database, { filterValues, searchQuery, limit }) {
 }
 
 /** Newest first. `beforeId` is the last entry of the previous page. */
-export function listAuditEntries(database, filters) {
+export async function listAuditEntries(database, filters) {
   const { organizationId, search, actorId, category, action, from, to, beforeId, limit } = filters;
   const filterValues = [organizationId, actorId, category, action, from, to, beforeId];
   const searchQuery = formatSearchQuery(search);
   if (searchQuery) return searchEntries(database, { filterValues, searchQuery, limit });
+  // A search for only punctuation or symbols has no word that an entry could match.
+  if (search?.trim()) return [];
   return database.queryRows(`SELECT ${ENTRY_COLUMNS} FROM ${FILTERED_ENTRIES} LIMIT $8`, [
     ...filterValues,
     limit,

@@ -170,6 +170,12 @@ describe('the list', () => {
     },
   );
 
+  test('searching for only punctuation finds nothing', async () => {
+    const { listSentences } = await createOrganizationFixture(server);
+
+    expect(await listSentences({ search: '???' })).toEqual([]);
+  });
+
   test("searches only this organization's entries", async () => {
     const fixture = await createOrganizationFixture(server);
     await addSignOuts(fixture, 3);
