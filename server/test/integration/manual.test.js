@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { createIntegrationFixture } from '../support/apiKeys.js';
+import { createFieldItem } from '../support/items.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -16,7 +17,12 @@ function extractBlocks(markdown, language) {
 }
 
 test('the manual’s commands print the output that it shows', async () => {
-  const { client } = await createIntegrationFixture(server);
+  const { owner, client, workspaceId, tableId, createRows } =
+    await createIntegrationFixture(server);
+  const readingField = createFieldItem(tableId, { name: 'Meter reading', type: 'number' });
+  await owner.apply(workspaceId, [readingField]);
+  // More than one page of rows that the commands must leave out.
+  await createRows(...Array(150).fill({ Site: 'North depot', Status: 'Open' }));
   const manual = await readFile(manualUrl, 'utf8');
   const directory = await mkdtemp(path.join(tmpdir(), 'fieldstone-manual-'));
   onTestFinished(() => rm(directory, { recursive: true }));
