@@ -16,3 +16,11 @@ $$;
 DROP INDEX users_name_index;
 CREATE INDEX users_name_index
   ON users (organization_id, normalize_search_text(coalesce(display_name, email)), id);
+
+-- Stored, because a search reads every user and device of the organization.
+ALTER TABLE users ADD COLUMN search_text text GENERATED ALWAYS AS (
+  normalize_search_text(' ' || coalesce(display_name, '') || ' ' || email)
+) STORED;
+ALTER TABLE sessions ADD COLUMN search_text text GENERATED ALWAYS AS (
+  normalize_search_text(' ' || coalesce(device_model, '') || ' ' || coalesce(app_version, ''))
+) STORED;

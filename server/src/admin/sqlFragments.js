@@ -1,5 +1,4 @@
 import { IDLE_TIMEOUT_DAYS } from '../auth/sessions.js';
-import { formatSearchText } from '../database/searchPatterns.js';
 import { IS_NOT_DEACTIVATED } from '../workspaces/queries.js';
 
 // In every console query, $1 is the id of the admin's organization.
@@ -8,7 +7,6 @@ export const PERSON_OBJECT = `json_build_object(
   'id', users.id, 'email', users.email, 'displayName', users.display_name
 )`;
 export const USER_SORT_KEY = `normalize_search_text(coalesce(users.display_name, users.email))`;
-export const USER_SEARCH_TEXT = formatSearchText('users.display_name', 'users.email');
 
 export const IS_OWN_WORKSPACE = `workspaces.organization_id = $1 AND workspaces.deleted_at IS NULL`;
 
@@ -24,11 +22,11 @@ export const GUEST_MEMBERSHIPS = `SELECT user_id, workspace_id FROM memberships
  */
 export const ORGANIZATION_USERS = `(
   WITH deactivated AS (SELECT user_id FROM deactivated_guests WHERE organization_id = $1)
-  SELECT id, email, display_name, false AS is_guest, is_admin, last_seen_at,
+  SELECT id, email, display_name, search_text, false AS is_guest, is_admin, last_seen_at,
     is_active AND id NOT IN (TABLE deactivated) AS is_active
   FROM users WHERE organization_id = $1
   UNION ALL
-  SELECT id, email, display_name, true, false, NULL, id NOT IN (TABLE deactivated)
+  SELECT id, email, display_name, search_text, true, false, NULL, id NOT IN (TABLE deactivated)
   FROM users WHERE organization_id IS DISTINCT FROM $1 AND id IN (
     SELECT user_id FROM (${GUEST_MEMBERSHIPS}) AS guests UNION ALL TABLE deactivated
   )

@@ -8,8 +8,8 @@ export function formatSearchText(...columns) {
 }
 
 /**
- * Returns one LIKE pattern per word of `search`. Match all of them against `formatSearchText`.
- * One or two letters occur in most names, so they match only a word's start.
+ * Returns one LIKE pattern per word of `search`. Match all of them against `formatSearchText` or a
+ * search_text column. One or two letters occur in most names, so they match only a word's start.
  */
 export function createSearchPatterns(search = '') {
   const terms = normalizeSearchText(search).split(/\s+/).filter(Boolean);

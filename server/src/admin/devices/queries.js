@@ -1,10 +1,9 @@
-import { createSearchPatterns, formatSearchText } from '../../database/searchPatterns.js';
+import { createSearchPatterns } from '../../database/searchPatterns.js';
 import {
   EXPIRY_TIME,
   IS_SIGNED_IN,
   IS_STALE,
   PERSON_OBJECT,
-  USER_SEARCH_TEXT,
   USER_SORT_KEY,
 } from '../sqlFragments.js';
 
@@ -25,7 +24,7 @@ export function listDevices(database, { organizationId, sessionId, search, filte
     `SELECT ${DEVICE_COLUMNS}, "sortKey" FROM ${MEMBER_SESSIONS} JOIN (
        SELECT sessions.id, ${USER_SORT_KEY} AS "sortKey" FROM ${MEMBER_SESSIONS}
        WHERE ${IS_SIGNED_IN} AND ${conditionsByFilter[filter]}
-         AND ${USER_SEARCH_TEXT} || ${formatSearchText('device_model', 'app_version')} LIKE ALL ($3)
+         AND users.search_text || sessions.search_text LIKE ALL ($3)
          AND ($4::text IS NULL OR (${USER_SORT_KEY}, sessions.id) > ($4, $5))
        ORDER BY "sortKey", sessions.id LIMIT $6
      ) AS page ON page.id = sessions.id

@@ -4,7 +4,6 @@ import {
   IS_OWN_WORKSPACE,
   IS_SIGNED_IN,
   ORGANIZATION_USERS,
-  USER_SEARCH_TEXT,
   USER_SORT_KEY,
 } from '../sqlFragments.js';
 
@@ -27,7 +26,7 @@ export function listUsers(database, { organizationId, search, filter, after, lim
   return database.queryRows(
     `SELECT ${USER_COLUMNS}, "sortKey" FROM (
        SELECT *, ${USER_SORT_KEY} AS "sortKey" FROM ${ORGANIZATION_USERS}
-       WHERE ${conditionsByFilter[filter]} AND ${USER_SEARCH_TEXT} LIKE ALL ($2)
+       WHERE ${conditionsByFilter[filter]} AND users.search_text LIKE ALL ($2)
          AND ($3::text IS NULL OR (${USER_SORT_KEY}, id) > ($3, $4))
        ORDER BY "sortKey", id LIMIT $5
      ) AS users ORDER BY "sortKey", id`,

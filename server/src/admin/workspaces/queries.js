@@ -4,7 +4,6 @@ import {
   GUEST_MEMBERSHIPS,
   IS_ACTIVE_OWNER,
   IS_OWN_WORKSPACE,
-  USER_SEARCH_TEXT,
   USER_SORT_KEY,
 } from '../sqlFragments.js';
 
@@ -55,7 +54,7 @@ export function listWorkspaces(database, { organizationId, search, filter, after
     SELECT * FROM workspaces
     WHERE ${IS_OWN_WORKSPACE} AND ${conditionsByFilter[filter]}
       AND (${formatSearchText('name')} LIKE ALL ($2) OR EXISTS (
-        SELECT FROM ${MEMBERS} AND role = 'owner' AND ${USER_SEARCH_TEXT} LIKE ALL ($2)
+        SELECT FROM ${MEMBERS} AND role = 'owner' AND users.search_text LIKE ALL ($2)
       ))
       AND ($3::text IS NULL OR (${SORT_KEY}, id) > ($3, $4))
     ORDER BY ${SORT_KEY}, id LIMIT $5
