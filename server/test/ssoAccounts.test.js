@@ -112,7 +112,7 @@ describe('accounts', () => {
 
     await device.signIn(email);
 
-    expect((await listSentences())[0]).toMatch(/^Nina Holm signed in with single sign-on/);
+    expect((await listSentences())[0]).toMatch(/^Nina Holm signed in on .+ with single sign-on/);
   });
 });
 

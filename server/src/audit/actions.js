@@ -11,7 +11,7 @@ const describeTable = ({ target, workspace }) =>
  */
 const actionsByCategory = {
   signIn: {
-    'session.create': ({ target, method }) => `signed in with ${method} on ${target}`,
+    'session.create': ({ target, method }) => `signed in on ${target} with ${method}`,
     'session.end': ({ target }) => `signed out on ${target}`,
   },
   membership: {

@@ -26,7 +26,7 @@ function auditSession(transaction, { action, user, device, method }) {
 
 /**
  * Returns the new session's token. `expiresAt` optionally limits its total lifetime. `method`
- * completes "signed in with" in the audit log.
+ * completes "signed in on iPad with" in the audit log.
  */
 export async function createSession(transaction, session) {
   const { userId, device, expiresAt, method = 'an e-mail code' } = session;

@@ -40,7 +40,7 @@ describe('coverage', () => {
 
     expect(await listSentences({ limit: 2 })).toEqual([
       'Anna Weber signed out on an unknown device.',
-      'Anna Weber signed in with an e-mail code on an unknown device.',
+      'Anna Weber signed in on an unknown device with an e-mail code.',
     ]);
   });
 
