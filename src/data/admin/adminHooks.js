@@ -1,6 +1,7 @@
 import { useAdminList, useAdminQuery } from './useAdminQuery.js';
 
 const overviewRefreshInterval = 60_000;
+const pendingErasureRefreshInterval = 3_000;
 
 export function useOverview() {
   return useAdminQuery(['overview'], (api) => api.admin.getOverview(), {
@@ -8,8 +9,13 @@ export function useOverview() {
   });
 }
 
+const hasPendingErasure = (user) => user?.signedOutDevices.some(({ erasedAt }) => !erasedAt);
+
 export function useAdminUser(userId) {
-  return useAdminQuery(['user', userId], (api) => api.admin.getUser(userId));
+  return useAdminQuery(['user', userId], (api) => api.admin.getUser(userId), {
+    refetchInterval: ({ state }) =>
+      hasPendingErasure(state.data) ? pendingErasureRefreshInterval : false,
+  });
 }
 
 export function useAdminWorkspace(workspaceId) {
