@@ -6,8 +6,16 @@ const headlessTests = [
   '<rootDir>/dev/**/*.test.js',
   '<rootDir>/e2e/{sync,support}/**/*.test.js',
 ];
-const platformTests = ['<rootDir>/src/adapters/**/*.test.js', '<rootDir>/e2e/native/**/*.test.js'];
-const componentTests = ['<rootDir>/src/{theme,components,screens}/**/*.test.js'];
+// The acceptance checks, and the tests that reach a native module, run on both presets.
+const platformTests = [
+  '<rootDir>/src/adapters/**/*.test.js',
+  '<rootDir>/e2e/native/acceptance/*.test.js',
+  '<rootDir>/e2e/native/{backgroundSync,files,signIn,singleSignOn}.test.js',
+];
+const screenTests = [
+  '<rootDir>/src/{theme,components,screens}/**/*.test.js',
+  '<rootDir>/e2e/native/*.test.js',
+];
 
 // Packages that publish untranspiled source or only ES modules for React Native.
 const transpiledPackages = [
@@ -64,7 +72,7 @@ export default {
         ],
       },
     },
-    createNativeProject('ios', [...platformTests, ...componentTests]),
+    createNativeProject('ios', [...platformTests, ...screenTests]),
     createNativeProject('android', platformTests),
   ],
 };
