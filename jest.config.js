@@ -10,7 +10,7 @@ const headlessTests = [
 const platformTests = [
   '<rootDir>/src/adapters/**/*.test.js',
   '<rootDir>/e2e/native/acceptance/*.test.js',
-  '<rootDir>/e2e/native/{backgroundSync,files,signIn,singleSignOn}.test.js',
+  '<rootDir>/e2e/native/{backgroundSync,files,rowForm,signIn,singleSignOn}.test.js',
 ];
 const screenTests = [
   '<rootDir>/src/{theme,components,screens}/**/*.test.js',
