@@ -14,14 +14,32 @@ async function openHistory({ server, openDevice }, bodies, unreadBodies = []) {
   return { ...fixture, ...chat, messageIds };
 }
 
+/**
+ * Resolves when the list's offset and size have not changed for 30 frames. In a browser, FlashList
+ * corrects its offset from JavaScript and drops scroll events meanwhile; on a phone it does not.
+ */
+function waitUntilListIsStill({ list }) {
+  return list.evaluate(async (element) => {
+    let lastState;
+    for (let stillFrameCount = 0; stillFrameCount < 30; stillFrameCount += 1) {
+      await new Promise(requestAnimationFrame);
+      const state = `${element.scrollTop}/${element.scrollHeight}`;
+      if (state !== lastState) stillFrameCount = 0;
+      lastState = state;
+    }
+  });
+}
+
 /** Turns the mouse wheel over the list, and resolves when the list has stopped. */
 async function scrollList({ page, list }, distance) {
+  await waitUntilListIsStill({ list });
   await list.hover({ position: { x: 5, y: 100 } });
   const scrolling = await list.evaluateHandle((element) => ({
     end: new Promise((resolve) => element.addEventListener('scrollend', () => resolve(), true)),
   }));
   await page.mouse.wheel(0, distance);
   await scrolling.evaluate(({ end }) => end);
+  await waitUntilListIsStill({ list });
 }
 
 test('opens at the first unread message and marks only what was in view', async ({
@@ -63,6 +81,7 @@ test('follows a new message at the end, and stays put further up', async ({
 test('keeps its position while older messages load', async ({ server, openDevice }) => {
   const chat = await openHistory({ server, openDevice }, createNotes(200));
   await expect(chat.getMessage('Note 200')).toBeInViewport();
+  await waitUntilListIsStill(chat);
   const scrollDistance = 300;
 
   // The first window ends at Note 151, so these steps cross a load.
