@@ -13,13 +13,11 @@ export function writeTemporaryFile(bytes) {
 }
 
 function createPickerResult(toAsset) {
-  const assets = nativeDevice.pickedFiles
-    .splice(0)
-    .map((file) => ({
-      ...toAsset(file),
-      uri: writeTemporaryFile(file.bytes),
-      mimeType: file.mime,
-    }));
+  const assets = nativeDevice.pickedFiles.splice(0).map((file) => ({
+    ...toAsset(file),
+    uri: writeTemporaryFile(file.bytes),
+    mimeType: file.mime,
+  }));
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 

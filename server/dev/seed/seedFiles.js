@@ -1,7 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileNames, withStagingDirectory } from '../../src/attachments/storage.js';
-import { authorizeUpload, completeUpload, createMemberUploader } from '../../src/attachments/upload.js';
+import {
+  authorizeUpload,
+  completeUpload,
+  createMemberUploader,
+} from '../../src/attachments/upload.js';
 import { getSeedId } from './definitions.js';
 import { fileGenerators } from './files/index.js';
 import { writeSeedItems } from './writeSeedItems.js';
